@@ -1,0 +1,10 @@
+declare global {
+  /** Sets the process's IANA time zone until the end of the current test. */
+  function setTimeZone(timeZone: string): void;
+}
+
+afterEach(() => {
+  setTimeZone('UTC');
+});
+
+export {};
