@@ -1,17 +1,22 @@
+/** Returns the babel-jest transform that matches Metro's for `platform`. */
+function createTransform(platform, supportsReactCompiler) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler };
+  return ['babel-jest', { presets: ['babel-preset-expo'], caller }];
+}
+
 /** Returns the Jest project that runs `testMatch` under the jest-expo preset of `platform`. */
 function createProject(platform, testMatch) {
-  const babelOptions = {
-    presets: ['expo/internal/babel-preset'],
-    // Render-count tests need the same memoization as the release bundle.
-    caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true },
-  };
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch,
     testEnvironment: '<rootDir>/test/support/TimeZoneEnvironment.js',
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.[jt]sx?$': ['babel-jest', babelOptions] },
+    transform: {
+      // React Compiler runs on the app's own files, so render counts match the release bundle.
+      '^(?!.*node_modules).*\\.tsx?$': createTransform(platform, true),
+      '\\.[jt]sx?$': createTransform(platform, false),
+    },
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
       '^lucide-react-native/icons/(.*)$':

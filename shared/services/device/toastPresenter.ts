@@ -1,0 +1,37 @@
+import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
+import { Snackbar } from 'react-native-snackbar';
+
+import { TOAST_COLORS } from '@/shared/constants/colors';
+
+import type { ToastPresenter } from '../services';
+
+export function createDeviceToastPresenter(): ToastPresenter {
+  let bottomOffset = 0;
+
+  return {
+    showToast(message, action) {
+      Snackbar.show({
+        text: message,
+        duration: Snackbar.LENGTH_INDEFINITE,
+        numberOfLines: 3,
+        // The snackbar is pinned to the bottom of the window, which the keyboard covers.
+        marginBottom: Math.ceil(Math.max(bottomOffset, Keyboard.metrics()?.height ?? 0)),
+        backgroundColor: TOAST_COLORS.background,
+        textColor: TOAST_COLORS.text,
+        action: action && {
+          text: action.label,
+          textColor: TOAST_COLORS.action,
+          onPress: action.onPress,
+        },
+      });
+      // TalkBack announces a snackbar, but VoiceOver does not.
+      if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(message);
+    },
+
+    dismissToast: () => Snackbar.dismiss(),
+
+    setBottomOffset(offset) {
+      bottomOffset = offset;
+    },
+  };
+}

@@ -1,0 +1,29 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+/** Facts about the running process that more than one screen reads. None is persisted. */
+export interface TransientState {
+  isDialogOpen: boolean;
+  /** The id of the text field that has keyboard focus. */
+  focusedFieldId: string | null;
+  /** Null until the system has reported the permission. */
+  isNotificationPermissionGranted: boolean | null;
+  /** True from "Send a test alert" until that notification has been scheduled. */
+  isTestAlertRequested: boolean;
+  /** True while saving would overwrite stored data that could not be read. */
+  isStorageReadOnly: boolean;
+  /** Set from the expiry of a timer until the interface has shown it. */
+  unannouncedExpiry: 'foreground' | 'background' | null;
+}
+
+export type TransientStore = StoreApi<TransientState>;
+
+export function createTransientStore(): TransientStore {
+  return createStore<TransientState>(() => ({
+    isDialogOpen: false,
+    focusedFieldId: null,
+    isNotificationPermissionGranted: null,
+    isTestAlertRequested: false,
+    isStorageReadOnly: false,
+    unannouncedExpiry: null,
+  }));
+}
