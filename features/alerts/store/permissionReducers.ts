@@ -1,0 +1,5 @@
+import type { RootState } from '@/shared/model/rootState';
+
+export function markPermissionRequested(state: RootState): RootState {
+  return { ...state, hasRequestedNotificationPermission: true };
+}
