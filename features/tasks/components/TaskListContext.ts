@@ -1,0 +1,17 @@
+import { createContext } from 'react';
+
+/** What every row needs to know, computed once for both lists. */
+interface TaskListContextValue {
+  /** The start of the local day, in epoch milliseconds. */
+  today: number;
+  /** True while a search filters the lists. Rows cannot be reordered then. */
+  isFiltered: boolean;
+  /** Records a checkbox press, and returns true if it is the second tap of a double tap. */
+  detectDoubleTap: () => boolean;
+}
+
+export const TaskListContext = createContext<TaskListContextValue>({
+  today: 0,
+  isFiltered: false,
+  detectDoubleTap: () => false,
+});

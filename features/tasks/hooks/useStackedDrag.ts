@@ -1,0 +1,66 @@
+import { useState } from 'react';
+import type { DragEndParams, DraggableFlatListProps } from 'react-native-draggable-flatlist';
+import { State } from 'react-native-gesture-handler';
+
+import type { Task } from '@/shared/model/task';
+import { useServices } from '@/shared/runtime/runtimeContext';
+
+import { useTaskActions } from './useTaskActions';
+import type { ListDragValues } from '../components/StackedDragOverlay';
+import { getStackedDropTarget, type StackedItem } from '../utils/stackedItems';
+
+
+/** Farther than a finger can move, so that the list's pan never takes a scroll or a swipe. */
+const IDLE_ACTIVATION_DISTANCE = 10_000;
+const SPRING_CONFIG = { mass: 1, stiffness: 900, damping: 60, energyThreshold: 0.001 };
+
+interface StackedDrag {
+  draggedTask: Task | undefined;
+  dragValues: ListDragValues | undefined;
+  listProps: Omit<DraggableFlatListProps<StackedItem>, 'renderItem'>;
+}
+
+/** Connects DraggableFlatList's reordering of `items` to the task lists. */
+export function useStackedDrag(items: StackedItem[]): StackedDrag {
+  const { hapticFeedback } = useServices();
+  const { dropTask } = useTaskActions();
+  const [dragValues, setDragValues] = useState<ListDragValues>();
+  // The list abandons a drag without a callback if its keys change, so a drag keeps its own items.
+  const [drag, setDrag] = useState<{ task: Task; items: StackedItem[] }>();
+  const [dropCount, setDropCount] = useState(0);
+
+  function handleDragBegin(index: number): void {
+    const item = items[index];
+    if (item?.type !== 'task') return;
+    setDrag({ task: item.task, items });
+    hapticFeedback.playHaptic('lift');
+  }
+
+  function handleDragEnd({ data, to }: DragEndParams<StackedItem>): void {
+    const item = data[to];
+    // The list also calls this when the system cancels the gesture.
+    const isCancelled = dragValues?.panGestureState.get() === State.CANCELLED;
+    if (item?.type === 'task' && !isCancelled)
+      {dropTask(item.task.id, getStackedDropTarget(data, to));}
+    setDrag(undefined);
+    setDropCount(dropCount + 1);
+  }
+
+  return {
+    draggedTask: drag?.task,
+    dragValues,
+    listProps: {
+      data: drag?.items ?? items,
+      // The list clears a row's drag translation only when that row's layout changes, which a drop
+      // in History does not do. New keys after each drop mount the rows without a translation.
+      keyExtractor: (item) => `${item.key}/${dropCount}`,
+      activationDistance: drag ? 1 : IDLE_ACTIVATION_DISTANCE,
+      animationConfig: SPRING_CONFIG,
+      autoscrollThreshold: 48,
+      autoscrollSpeed: 280,
+      onAnimValInit: setDragValues,
+      onDragBegin: handleDragBegin,
+      onDragEnd: handleDragEnd,
+    },
+  };
+}
