@@ -1,0 +1,1 @@
+export { AddTaskSheet as default } from '@/features/quickAdd/components/AddTaskSheet';
