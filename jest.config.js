@@ -19,6 +19,8 @@ function createProject(platform, testMatch) {
     },
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/$1',
+      // Metro uses this entry. In the precompiled one, Babel cannot find the worklets.
+      '^react-native-draggable-flatlist$': 'react-native-draggable-flatlist/src/index.tsx',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
     },
@@ -30,6 +32,8 @@ function createProject(platform, testMatch) {
 module.exports = {
   // The first screen test of a run also waits for Babel to transform the app.
   testTimeout: 120_000,
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1GB',
   projects: [
     createProject('ios', ['<rootDir>/test/**/*.test.{ts,tsx}']),
     createProject('android', [

@@ -6,7 +6,6 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, Suspense, use } from 'react';
 import { Platform } from 'react-native';
 
-
 /** Each host imports only its own services: the snackbar adapter throws in a browser. */
 async function loadServices(): Promise<Services> {
   if (Platform.OS === 'web') {

@@ -1,7 +1,6 @@
 import type { AppearanceController } from '@/shared/services/services';
 import { noop } from 'es-toolkit';
 
-
 export const fakeAppearanceController: AppearanceController = {
   setTheme(theme) {
     document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;

@@ -1,6 +1,5 @@
 import './preview.css';
 
-
 import { deviceAppLifecycle } from '@/shared/services/device/appLifecycle';
 import { deviceIdGenerator } from '@/shared/services/device/idGenerator';
 import { deviceLocale } from '@/shared/services/device/locale';
@@ -11,7 +10,6 @@ import { createStateRepository } from '@/shared/storage/stateRepository';
 import { ROOT_KEY } from '@/shared/storage/storageFormat';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop } from 'es-toolkit';
-
 
 import { emulateNativeLayout } from './emulateNativeLayout';
 import { emulateNativeTouches } from './emulateNativeTouches';

@@ -1,4 +1,3 @@
-
 import { setStrokes } from '@/features/drawing/store/drawingReducers';
 import {
   createTask,
@@ -76,8 +75,9 @@ export function createSampleState(now: Date): RootState {
       dispatch(closeCurrentSession, addMinutes(startedAt, minutes));
     }
 
-    if (completedHoursAgo)
-      {dispatch(markTaskDone, { taskId, now: subHours(now, completedHoursAgo) });}
+    if (completedHoursAgo) {
+      dispatch(markTaskDone, { taskId, now: subHours(now, completedHoursAgo) });
+    }
   }
   return getState();
 }

@@ -1,4 +1,3 @@
-
 import { createStroke } from '@/features/drawing/utils/createStroke';
 import { DEFAULT_PEN, getStrokeStyle } from '@/features/drawing/utils/pen';
 import type { PenColor, Stroke } from '@/shared/model/drawing';

@@ -24,5 +24,5 @@ export function FieldHint({ children, ...textProps }: AppTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  hint: { paddingHorizontal: SPACING.xs, marginTop: SPACING.xs, marginBottom: -SPACING.xs },
+  hint: { paddingHorizontal: SPACING.xs, marginTop: SPACING.xs },
 });

@@ -3,10 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ColorName } from '@/shared/constants/colors';
 import { SPACING } from '@/shared/constants/tokens';
+import { useWindowLayout } from '@/shared/hooks/useWindowLayout';
 
 import { AppText } from './AppText';
 import { Icon, type IconProps } from './Icon';
 import { ROW_TEXT_INSET } from './RowSeparator';
+
+const MIN_LABEL_WIDTH = 72;
 
 export interface FormRowProps {
   icon: IconProps['icon'];
@@ -15,20 +18,21 @@ export interface FormRowProps {
   color?: ColorName;
 }
 
-/** An icon, a label and a control. The control wraps under a label that leaves it no room. */
+/** An icon, a label and a control. With large text, the control moves under the label. */
 export function FormRow({
   icon,
   label,
   color,
   children,
 }: PropsWithChildren<FormRowProps>): ReactNode {
+  const { fontScale } = useWindowLayout();
   return (
     <View style={styles.row}>
       <View style={styles.icon}>
         <Icon icon={icon} color={color ?? 'secondaryText'} />
       </View>
       <View style={styles.content}>
-        <AppText color={color} style={styles.label}>
+        <AppText color={color} style={[styles.label, { flexBasis: MIN_LABEL_WIDTH * fontScale }]}>
           {label}
         </AppText>
         {children}
@@ -45,9 +49,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
     paddingRight: SPACING.lg,
   },
-  label: { flexShrink: 1, paddingVertical: SPACING.xs },
+  label: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.xs },
 });

@@ -23,7 +23,7 @@ export function Screen({
   const colors = useColors();
   const insets = useSafeAreaInsets();
   const { horizontalMargin, isCompactHeight } = useWindowLayout();
-  const verticalMargin = isCompactHeight ? SPACING.sm : SPACING.lg;
+  const verticalMargin = isCompactHeight ? SPACING.sm : Math.min(horizontalMargin, SPACING.xl);
   const padding = {
     paddingTop: Math.max(insets.top + SPACING.sm, verticalMargin),
     paddingBottom: Math.max(insets.bottom, verticalMargin),

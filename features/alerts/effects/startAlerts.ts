@@ -2,7 +2,6 @@ import { type Expiry, monitorExpiry } from '@/features/timer/effects/monitorExpi
 import type { Runtime } from '@/shared/runtime/runtime';
 import type { Unsubscribe } from '@/shared/services/services';
 
-
 import { playAlertSound, startSoundPreloading } from './alertSound';
 import { startNotificationSync } from './startNotificationSync';
 import { startReminderTracking } from './startReminderTracking';

@@ -8,7 +8,6 @@ import { reconcileNotifications } from './reconcileNotifications';
 import { getTestNotification, TEST_ALERT_DELAY_SECONDS } from '../store/expectedNotifications';
 import { markPermissionRequested } from '../store/permissionReducers';
 
-
 /** Prompts when the first timer or test alert needs the permission, and never again. */
 async function resolvePermission({
   rootStore,
@@ -36,8 +35,9 @@ async function sendRequestedTestAlert(runtime: Runtime, isGranted: boolean): Pro
     return;
   }
   transientStore.setState({ isTestAlertRequested: false });
-  if (isGranted)
-    {await services.notifier.scheduleNotification(getTestNotification(state, new Date()));}
+  if (isGranted) {
+    await services.notifier.scheduleNotification(getTestNotification(state, new Date()));
+  }
   toastQueue.showToast({
     message: isGranted
       ? `Test alert in ${TEST_ALERT_DELAY_SECONDS} seconds. Try locking the screen.`
@@ -80,8 +80,9 @@ export function startNotificationSync(runtime: Runtime): Unsubscribe {
       if (canAffectNotifications(state, previousState)) void syncNotifications();
     }),
     transientStore.subscribe((state, previousState) => {
-      if (state.isTestAlertRequested && !previousState.isTestAlertRequested)
-        {void syncNotifications();}
+      if (state.isTestAlertRequested && !previousState.isTestAlertRequested) {
+        void syncNotifications();
+      }
     }),
     // Leaving the app retries a failed call. Returning finds a permission changed in the meantime.
     services.appLifecycle.subscribe(() => void syncNotifications()),

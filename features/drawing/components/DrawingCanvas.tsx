@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import type { Stroke } from '@/shared/model/drawing';
 
-
 import { StrokeInput } from './StrokeInput';
 import { StrokeLayer } from './StrokeLayer';
 import { getStrokeStyle, type Pen } from '../utils/pen';
+import { createFullViewport } from '../utils/viewport';
 
 interface DrawingCanvasProps {
   /** The canvas takes no input while this is null. */
@@ -24,8 +24,7 @@ export function DrawingCanvas({ strokes, pen, onAddStroke }: DrawingCanvasProps)
         <>
           <StrokeLayer
             strokes={strokes}
-            width={size.width}
-            height={size.height}
+            viewport={createFullViewport(size)}
             background="background"
             widthScale={1}
           />

@@ -6,13 +6,14 @@ import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { SPACING } from '@/shared/constants/tokens';
 import { openScreen } from '@/shared/utils/navigation';
+import { createCroppedViewport } from '../utils/viewport';
 
-import { ScaledDrawing } from './ScaledDrawing';
+import { StrokeLayer } from './StrokeLayer';
 import { useDrawing } from '../hooks/useDrawing';
 import { useDrawingDate } from '../hooks/useDrawingDate';
 
-
-const THUMBNAIL_SIZE = { width: 124, height: 104 };
+const THUMBNAIL_SIZE = { width: 124, height: 88 };
+const THUMBNAIL_WIDTH_SCALE = 0.4;
 
 export function DrawingThumbnail({ sessionId }: { sessionId: string }): ReactNode {
   const drawing = useDrawing(sessionId);
@@ -23,8 +24,15 @@ export function DrawingThumbnail({ sessionId }: { sessionId: string }): ReactNod
       onPress={() => openScreen(`/drawing/${sessionId}`)}
       style={styles.thumbnail}
     >
-      <Card style={styles.frame}>
-        {drawing && <ScaledDrawing drawing={drawing} maxSize={THUMBNAIL_SIZE} />}
+      <Card style={THUMBNAIL_SIZE}>
+        {drawing?.strokes && (
+          <StrokeLayer
+            strokes={drawing.strokes}
+            viewport={createCroppedViewport(drawing.strokes, drawing.aspectRatio, THUMBNAIL_SIZE)}
+            background="surface"
+            widthScale={THUMBNAIL_WIDTH_SCALE}
+          />
+        )}
       </Card>
       <AppText size="caption" color="secondaryText" style={styles.date}>
         {date}
@@ -35,6 +43,5 @@ export function DrawingThumbnail({ sessionId }: { sessionId: string }): ReactNod
 
 const styles = StyleSheet.create({
   thumbnail: { width: THUMBNAIL_SIZE.width },
-  frame: { ...THUMBNAIL_SIZE, alignItems: 'center', justifyContent: 'center' },
   date: { padding: SPACING.xs },
 });

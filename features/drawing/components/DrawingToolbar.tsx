@@ -6,7 +6,6 @@ import { RADIUS, SPACING } from '@/shared/constants/tokens';
 import { useColors, usePenColors } from '@/shared/hooks/useColors';
 import { useWindowLayout } from '@/shared/hooks/useWindowLayout';
 
-
 import { DotButton } from './DotButton';
 import { EditTools, type EditToolsProps } from './EditTools';
 import {

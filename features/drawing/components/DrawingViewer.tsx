@@ -1,7 +1,8 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { Card } from '@/shared/components/Card';
 import { IconButton } from '@/shared/components/IconButton';
 import { Screen } from '@/shared/components/Screen';
 import { TitleBar } from '@/shared/components/TitleBar';
@@ -9,17 +10,23 @@ import { useConfirmation } from '@/shared/hooks/useConfirmation';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import type { Drawing } from '@/shared/model/drawing';
 import { useRuntime } from '@/shared/runtime/runtimeContext';
+import { createFittedViewport } from '../utils/viewport';
 
-import { ScaledDrawing } from './ScaledDrawing';
+import { StrokeLayer } from './StrokeLayer';
 import { useDrawingDate } from '../hooks/useDrawingDate';
 import { deleteDrawing } from '../store/drawingReducers';
-
 
 export function DrawingViewer({ drawing }: { drawing: Drawing }): ReactNode {
   const { rootStore, services } = useRuntime();
   const requestConfirmation = useConfirmation();
   const date = useDrawingDate(drawing.sessionId);
-  const [size, handleLayout] = useLayoutSize();
+  const windowSize = useWindowDimensions();
+  const [areaSize, handleLayout] = useLayoutSize();
+  const viewport = createFittedViewport(drawing.aspectRatio, areaSize);
+  // The drawing filled the window when it was made, in one orientation or the other.
+  const widthScale =
+    Math.max(viewport.size.width, viewport.size.height) /
+    Math.max(windowSize.width, windowSize.height);
 
   async function confirmDeletion(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -50,7 +57,16 @@ export function DrawingViewer({ drawing }: { drawing: Drawing }): ReactNode {
         onLayout={handleLayout}
         style={styles.area}
       >
-        <ScaledDrawing drawing={drawing} maxSize={size} />
+        <Card style={[styles.frame, viewport.size]}>
+          {drawing.strokes && (
+            <StrokeLayer
+              strokes={drawing.strokes}
+              viewport={viewport}
+              background="surface"
+              widthScale={widthScale}
+            />
+          )}
+        </Card>
       </View>
     </Screen>
   );
@@ -58,4 +74,5 @@ export function DrawingViewer({ drawing }: { drawing: Drawing }): ReactNode {
 
 const styles = StyleSheet.create({
   area: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  frame: { position: 'absolute' },
 });

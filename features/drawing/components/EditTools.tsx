@@ -9,7 +9,6 @@ import { IconButton } from '@/shared/components/IconButton';
 import type { PenProps } from './PenOptions';
 import type { DrawingEditor } from '../hooks/useDrawingEditor';
 
-
 export interface EditToolsProps extends PenProps {
   editor: DrawingEditor;
 }

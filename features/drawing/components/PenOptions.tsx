@@ -7,7 +7,6 @@ import { PEN_COLORS } from '@/shared/model/drawing';
 import { DotButton } from './DotButton';
 import type { Pen, PenSize } from '../utils/pen';
 
-
 export const COLOR_DOT_DIAMETER = 22;
 export const SIZE_DOT_DIAMETERS: Record<PenSize, number> = { thin: 4, medium: 8, thick: 14 };
 const PEN_SIZES: PenSize[] = ['thin', 'medium', 'thick'];

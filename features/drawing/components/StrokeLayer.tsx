@@ -9,8 +9,7 @@ import { memoizeByIdentity } from '@/shared/utils/memoizeByIdentity';
 
 import { useStrokePaint } from '../hooks/useStrokePaint';
 import { createStrokePath } from '../utils/strokePath';
-
-const MIN_VISIBLE_WIDTH = 0.75;
+import type { Viewport } from '../utils/viewport';
 
 let strokeKeyCount = 0;
 
@@ -20,7 +19,7 @@ const getStrokeKey = memoizeByIdentity<Stroke, string>(() => {
   return String(strokeKeyCount);
 });
 
-interface LayerProps extends Size {
+interface PaintProps {
   background: ColorName;
   /** Multiplies each stroke's width. */
   widthScale: number;
@@ -32,22 +31,37 @@ const StrokePath = memo(function StrokePath({
   height,
   background,
   widthScale,
-}: LayerProps & { stroke: Stroke }): ReactNode {
-  const strokeWidth = Math.max(stroke.width * widthScale, MIN_VISIBLE_WIDTH);
-  const paint = useStrokePaint({ ...stroke, width: strokeWidth }, background);
+}: PaintProps & Size & { stroke: Stroke }): ReactNode {
+  const paint = useStrokePaint({ ...stroke, width: stroke.width * widthScale }, background);
   return <Path testID="stroke" d={createStrokePath(stroke.points, { width, height })} {...paint} />;
 });
 
-/** Committed strokes. They have their own `Svg`, because Android redraws one whole for any change. */
+interface StrokeLayerProps extends PaintProps {
+  strokes: Stroke[];
+  viewport: Viewport;
+}
+
+/** Committed strokes. They have their own `Svg`, because Android redraws all of it on any change. */
 export function StrokeLayer({
   strokes,
-  ...layerProps
-}: LayerProps & { strokes: Stroke[] }): ReactNode {
+  viewport,
+  background,
+  widthScale,
+}: StrokeLayerProps): ReactNode {
+  const { canvasSize, origin, size } = viewport;
+  const viewBox = `${origin.x} ${origin.y} ${size.width} ${size.height}`;
   return (
     <View style={styles.layer}>
-      <Svg width={layerProps.width} height={layerProps.height}>
+      <Svg testID="stroke-layer" width={size.width} height={size.height} viewBox={viewBox}>
         {strokes.map((stroke) => (
-          <StrokePath key={getStrokeKey(stroke)} stroke={stroke} {...layerProps} />
+          <StrokePath
+            key={getStrokeKey(stroke)}
+            stroke={stroke}
+            width={canvasSize.width}
+            height={canvasSize.height}
+            background={background}
+            widthScale={widthScale}
+          />
         ))}
       </Svg>
     </View>
@@ -55,5 +69,5 @@ export function StrokeLayer({
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', pointerEvents: 'none' },
+  layer: { pointerEvents: 'none' },
 });

@@ -8,7 +8,6 @@ import { getDrawing } from '@/shared/store/selectors';
 import { useDrawing } from './useDrawing';
 import { appendStroke, setStrokes } from '../store/drawingReducers';
 
-
 const NO_STROKES: Stroke[] = [];
 
 /** Earlier and undone versions of the strokes of `sessionId`. The nearest version is the last. */

@@ -66,11 +66,13 @@ export function createStrokeGesture({
   function handleTouchesDown({ changedTouches, pointerType }: GestureTouchEvent): void {
     'worklet';
     const touch = changedTouches[0];
-    if (activeStroke.get() !== null || (isStylusOnly && pointerType !== STYLUS_POINTER_TYPE))
-      {return;}
+    if (activeStroke.get() !== null || (isStylusOnly && pointerType !== STYLUS_POINTER_TYPE)) {
+      return;
+    }
     // Path data with a non-finite number throws in native code.
-    if (touch && Number.isFinite(touch.x + touch.y))
-      {beginStroke(touch.id, { x: touch.x, y: touch.y });}
+    if (touch && Number.isFinite(touch.x + touch.y)) {
+      beginStroke(touch.id, { x: touch.x, y: touch.y });
+    }
   }
 
   function handleTouchesMove({ changedTouches }: GestureTouchEvent): void {

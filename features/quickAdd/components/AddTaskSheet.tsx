@@ -13,7 +13,6 @@ import { openTimer } from '@/shared/utils/navigation';
 import { QuickAddField } from './QuickAddField';
 import { useQuickAdd } from '../hooks/useQuickAdd';
 
-
 /** Quick add above the keyboard, over Home or Timer. */
 export function AddTaskSheet(): ReactNode {
   const { toastQueue } = useRuntime();

@@ -5,7 +5,6 @@ import { openTimer } from '@/shared/utils/navigation';
 import { QuickAddField } from './QuickAddField';
 import { useQuickAdd } from '../hooks/useQuickAdd';
 
-
 export function HomeQuickAddField(): ReactNode {
   const { text, setText, submitText } = useQuickAdd();
 

@@ -26,8 +26,9 @@ export function parseQuickAdd(input: string): QuickAddCommand {
   if (digits === undefined) return validateTitle({ type: 'task', title: text });
 
   const minutes = parseMinutes(digits, TIMER_MINUTES_RANGE);
-  if (minutes === null)
-    {return { type: 'invalid', message: formatMinutesError(TIMER_MINUTES_RANGE) };}
+  if (minutes === null) {
+    return { type: 'invalid', message: formatMinutesError(TIMER_MINUTES_RANGE) };
+  }
 
   // The title comes from `text`, so that its own digits stay as they were typed.
   const title = text.slice(':'.length + digits.length).trim() || DEFAULT_SHORTCUT_TITLE;

@@ -37,13 +37,12 @@ export function VolumeRow({ onPreview }: { onPreview: () => void }): ReactNode {
 
 const styles = StyleSheet.create({
   controls: {
-    flexGrow: 1,
+    flexGrow: 9,
     flexBasis: 140,
     maxWidth: 320,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingLeft: SPACING.lg,
     marginRight: -SPACING.xs,
   },
   slider: { flex: 1, height: MIN_TOUCH_SIZE },

@@ -8,7 +8,6 @@ import { useToday } from '@/shared/hooks/useToday';
 import { useServices } from '@/shared/runtime/runtimeContext';
 import { useRootSelector } from '@/shared/store/storeHooks';
 
-
 import { SummaryTiles } from './SummaryTiles';
 import { TaskTotals } from './TaskTotals';
 import { WeekChart } from './WeekChart';

@@ -12,7 +12,6 @@ import { formatDuration } from '@/shared/utils/timeFormat';
 import { DayBar } from './DayBar';
 import type { WeekStatistics } from '../utils/weekStatistics';
 
-
 interface WeekChartProps {
   title: string;
   statistics: WeekStatistics;

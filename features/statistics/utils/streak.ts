@@ -22,7 +22,7 @@ export function getStreakDayCount(sessions: Session[], today: number): number {
     let session = remainingSessions.at(-1);
     while (session && session.endedAt > day.start) {
       if (getSecondsInPeriod(session, day) > 0) return true;
-      // It was paused for this whole day up to its end, and it may have run on an earlier one.
+      // This session was paused from before `day`, so no older session can have run on `day`.
       if (session.startedAt < day.start) return false;
       remainingSessions.pop();
       session = remainingSessions.at(-1);

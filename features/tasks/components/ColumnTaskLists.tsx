@@ -11,7 +11,6 @@ import { useListMetrics } from '../hooks/useListMetrics';
 import { COLUMN_GAP, type ColumnGeometry } from '../utils/columnGeometry';
 import type { TaskListsProps } from '../utils/taskListProps';
 
-
 /** To-Do beside History. One gesture covers both, so it outlives a row that scrolls away. */
 export function ColumnTaskLists({ todoTasks, historyTasks }: TaskListsProps): ReactNode {
   const [size, handleLayout] = useLayoutSize();

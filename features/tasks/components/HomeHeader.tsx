@@ -30,7 +30,7 @@ export function HomeHeader({
   const isOneRow = isCompactHeight && hasTwoColumns;
   return (
     <View style={[styles.header, isOneRow && styles.oneRowHeader]}>
-      <View style={isOneRow && styles.oneRowClock}>
+      <View style={isOneRow ? styles.oneRowClock : styles.clock}>
         <Clock size="display" font="bold" />
         {todaySummary}
       </View>
@@ -57,6 +57,7 @@ export function HomeHeader({
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md },
+  clock: { gap: SPACING.xs },
   buttons: { position: 'absolute', top: 0, right: 0, flexDirection: 'row', gap: SPACING.sm },
   oneRowHeader: { flexDirection: 'row', gap: SPACING.lg },
   oneRowClock: { maxWidth: '32%' },

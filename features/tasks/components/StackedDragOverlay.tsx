@@ -7,7 +7,6 @@ import type { Task } from '@/shared/model/task';
 import { DraggedTaskOverlay } from './DraggedTaskOverlay';
 import { useListMetrics } from '../hooks/useListMetrics';
 
-
 /** The shared values that DraggableFlatList passes to `onAnimValInit`. */
 export type ListDragValues = Parameters<
   NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>

@@ -5,7 +5,6 @@ import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { RADIUS } from '@/shared/constants/tokens';
 
-
 import { EmptyListMessage } from './EmptyListMessage';
 import { HistoryToggle } from './HistoryToggle';
 import { StackedDragOverlay } from './StackedDragOverlay';

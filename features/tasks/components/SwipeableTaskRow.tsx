@@ -14,7 +14,6 @@ import { TaskItem, type TaskItemProps } from './TaskItem';
 import { useTaskActions } from '../hooks/useTaskActions';
 import { createSwipeGesture } from '../utils/swipeGesture';
 
-
 interface SwipeableTaskRowProps extends TaskItemProps {
   hasSeparator: boolean;
   isDragged: boolean;

@@ -15,7 +15,6 @@ import type { ColumnDrag } from '../hooks/useColumnDrag';
 import { useListMetrics } from '../hooks/useListMetrics';
 import { COMMON_LIST_PROPS } from '../utils/taskListProps';
 
-
 interface TaskColumnProps {
   status: TaskStatus;
   tasks: Task[];

@@ -13,7 +13,6 @@ import { formatDayAndTime, formatDuration } from '@/shared/utils/timeFormat';
 import { TaskListContext } from './TaskListContext';
 import { getTimerState } from '../store/taskSelectors';
 
-
 const TIMER_STATE_LABELS = { running: 'Running', paused: 'Paused' };
 
 /** The line under a task's title. */

@@ -21,7 +21,6 @@ import {
 import { EditorTextField } from './EditorTextField';
 import { useTaskEditor } from '../hooks/useTaskEditor';
 
-
 /** A field of at most this fraction of the window's height fits above the keyboard. */
 const MAX_FIELD_HEIGHT_FRACTION = 0.27;
 

@@ -17,7 +17,6 @@ import { useTaskAccessibilityActions } from '../hooks/useTaskAccessibilityAction
 import { useTaskActions } from '../hooks/useTaskActions';
 import { LONG_PRESS_MILLISECONDS } from '../utils/gestureConstants';
 
-
 export interface TaskItemProps {
   task: Task;
   onLongPress?: () => void;

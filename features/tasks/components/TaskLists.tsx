@@ -14,7 +14,6 @@ import { getHistoryTasks, getTodoTasks } from '../store/taskSelectors';
 import { createDoubleTapDetector } from '../utils/doubleTapDetector';
 import { prepareSearch, searchTasks } from '../utils/taskSearch';
 
-
 /** To-Do and History in the layout that fits the window. `searchQuery` is null outside a search. */
 export function TaskLists({ searchQuery }: { searchQuery: string | null }): ReactNode {
   const { hasTwoColumns } = useWindowLayout();

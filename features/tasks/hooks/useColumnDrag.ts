@@ -19,7 +19,6 @@ import { TaskListContext } from '../components/TaskListContext';
 import { createColumnDragController, type DragPointer } from '../utils/columnDragController';
 import type { ColumnGeometry, RowLocation, RowMove, ScrollOffsets } from '../utils/columnGeometry';
 
-
 export interface ColumnDrag {
   gesture: PanGesture;
   draggedTask: Task | undefined;

@@ -9,7 +9,6 @@ import { useTaskActions } from './useTaskActions';
 import type { ListDragValues } from '../components/StackedDragOverlay';
 import { getStackedDropTarget, type StackedItem } from '../utils/stackedItems';
 
-
 /** Farther than a finger can move, so that the list's pan never takes a scroll or a swipe. */
 const IDLE_ACTIVATION_DISTANCE = 10_000;
 const SPRING_CONFIG = { mass: 1, stiffness: 900, damping: 60, energyThreshold: 0.001 };
@@ -40,8 +39,9 @@ export function useStackedDrag(items: StackedItem[]): StackedDrag {
     const item = data[to];
     // The list also calls this when the system cancels the gesture.
     const isCancelled = dragValues?.panGestureState.get() === State.CANCELLED;
-    if (item?.type === 'task' && !isCancelled)
-      {dropTask(item.task.id, getStackedDropTarget(data, to));}
+    if (item?.type === 'task' && !isCancelled) {
+      dropTask(item.task.id, getStackedDropTarget(data, to));
+    }
     setDrag(undefined);
     setDropCount(dropCount + 1);
   }

@@ -6,7 +6,6 @@ import { useRootStore } from '@/shared/store/storeHooks';
 import { useTaskActions } from './useTaskActions';
 import { getTodoIndex } from '../store/taskSelectors';
 
-
 const REORDER_ACTIONS = [
   { name: 'moveUp', label: 'Move up' },
   { name: 'moveDown', label: 'Move down' },

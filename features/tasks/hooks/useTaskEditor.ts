@@ -17,7 +17,6 @@ import {
   type TaskFormErrors,
 } from '../utils/taskForm';
 
-
 interface TaskEditorState {
   form: TaskForm;
   /** Empty until the first attempt to save. */
@@ -45,8 +44,9 @@ export function useTaskEditor(task: Task): TaskEditorState {
     // The keyboard may be covering the field whose error appears.
     Keyboard.dismiss();
     if (!fields) return false;
-    if (hasChanges)
-      {rootStore.dispatch(updateTaskFields, { taskId: task.id, fields, now: new Date() });}
+    if (hasChanges) {
+      rootStore.dispatch(updateTaskFields, { taskId: task.id, fields, now: new Date() });
+    }
     setForm(createTaskForm({ ...task, ...fields }));
     return true;
   }

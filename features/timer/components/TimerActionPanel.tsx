@@ -5,7 +5,6 @@ import { MOTION_MILLISECONDS } from '@/shared/constants/tokens';
 import { isActiveSession, type Session } from '@/shared/model/session';
 import type { Task } from '@/shared/model/task';
 
-
 import { CompletionBanner } from './CompletionBanner';
 import { TimerControls } from './TimerControls';
 import { useTimerActions } from '../hooks/useTimerActions';

@@ -13,7 +13,6 @@ import { TimerControlButton } from './TimerControlButton';
 import { useTimerActions } from '../hooks/useTimerActions';
 import { SESSION_COLORS } from '../utils/sessionAppearance';
 
-
 interface TimerControlsProps {
   session: ActiveSession;
   onDone: () => void;

@@ -10,7 +10,6 @@ import type { Task } from '@/shared/model/task';
 import { useSetting } from '@/shared/store/storeHooks';
 import { formatTimeOfDay } from '@/shared/utils/timeFormat';
 
-
 import { Countdown } from './Countdown';
 import { ProgressRing } from './ProgressRing';
 import { getSessionTitle } from '../utils/sessionAppearance';

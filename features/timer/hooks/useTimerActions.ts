@@ -8,7 +8,6 @@ import { closeCurrentSession } from '../store/endSessionReducers';
 import { startBreakSession, startExtensionSession } from '../store/startSessionReducers';
 import { describeStopResult } from '../utils/describeStopResult';
 
-
 interface TimerActions {
   pauseTimer: () => void;
   resumeTimer: () => void;

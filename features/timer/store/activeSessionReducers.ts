@@ -3,7 +3,6 @@ import type { Session } from '@/shared/model/session';
 import { getActiveSession } from '@/shared/store/selectors';
 import { replaceItem } from '@/shared/utils/arrays';
 
-
 import { endSession, getPauseIntervals } from './endSessionReducers';
 import { getTimerNotificationId } from './startSessionReducers';
 import { addToTimestamp, getRemainingMilliseconds, hasExpired } from '../utils/sessionTime';

@@ -4,7 +4,6 @@ import type { RunningSession, Session, SessionKind } from '@/shared/model/sessio
 import { closeCurrentSession } from './endSessionReducers';
 import { addToTimestamp } from '../utils/sessionTime';
 
-
 const EXTENSION_MINUTES = 5;
 
 /** The id and start time of a session that is about to be created. */
