@@ -6,19 +6,15 @@ import { useDrawingEditor } from '@/features/drawing/hooks/useDrawingEditor';
 import { DEFAULT_PEN } from '@/features/drawing/utils/pen';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
 import { TimerScreen } from '@/features/timer/components/TimerScreen';
+import { type CurrentTimer, useCurrentTimer } from '@/features/timer/hooks/useCurrentTimer';
 import { useScreenRecord } from '@/shared/hooks/useScreenRecord';
-import type { Session } from '@/shared/model/session';
-import type { Task } from '@/shared/model/task';
-import { getCurrentSession, getCurrentTask } from '@/shared/store/selectors';
-import { useRootSelector } from '@/shared/store/storeHooks';
 
 export default function TimerRoute(): ReactNode {
-  const session = useScreenRecord(useRootSelector(getCurrentSession));
-  const task = useScreenRecord(useRootSelector(getCurrentTask));
-  return session && task && <TimerWithDrawing session={session} task={task} />;
+  const timer = useScreenRecord(useCurrentTimer());
+  return timer && <TimerWithDrawing {...timer} />;
 }
 
-function TimerWithDrawing({ session, task }: { session: Session; task: Task }): ReactNode {
+function TimerWithDrawing({ session, task }: CurrentTimer): ReactNode {
   const { completeTask, startTaskTimer } = useTaskActions();
   const editor = useDrawingEditor(session.id);
   const [pen, setPen] = useState(DEFAULT_PEN);

@@ -1,12 +1,13 @@
 import type { ToastAction, ToastPresenter } from '@/shared/services/services';
 
-export const TOAST_DURATION_MILLISECONDS = 5000;
+const TOAST_DURATION_MILLISECONDS = 5000;
+const PRIORITY_RANKS = { normal: 0, failure: 1, deletionUndo: 2 };
 
 export interface Toast {
   message: string;
   action?: ToastAction;
-  /** An exclusive toast stays for its whole duration, unless another exclusive toast replaces it. */
-  isExclusive?: boolean;
+  /** A toast waits for a visible one of a higher priority, and replaces any other. */
+  priority?: keyof typeof PRIORITY_RANKS;
   /** Called when the duration ends, unless the toast was replaced or its action was pressed. */
   onExpire?: () => void;
 }
@@ -15,7 +16,11 @@ export interface ToastQueue {
   showToast(toast: Toast): void;
 }
 
-/** The device shows one toast at a time. This queue decides which toast replaces or follows which. */
+function getRank({ priority = 'normal' }: Toast): number {
+  return PRIORITY_RANKS[priority];
+}
+
+/** Shows toasts for 5 s each on a presenter that can show only one at a time. */
 export function createToastQueue(presenter: ToastPresenter): ToastQueue {
   let visibleToast: Toast | undefined;
   let waitingToasts: Toast[] = [];
@@ -49,7 +54,7 @@ export function createToastQueue(presenter: ToastPresenter): ToastQueue {
 
   return {
     showToast(toast) {
-      if (visibleToast?.isExclusive && !toast.isExclusive) {
+      if (visibleToast && getRank(visibleToast) > getRank(toast)) {
         waitingToasts = [
           ...waitingToasts.filter(({ message }) => message !== toast.message),
           toast,

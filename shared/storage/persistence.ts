@@ -3,7 +3,7 @@ import { attemptAsync, debounce, Mutex } from 'es-toolkit';
 import type { Drawing, Stroke } from '@/shared/model/drawing';
 import { createEmptyState, type RootState } from '@/shared/model/rootState';
 import { createDefaultSettings } from '@/shared/model/settings';
-import type { ToastQueue } from '@/shared/runtime/toastQueue';
+import type { Toast, ToastQueue } from '@/shared/runtime/toastQueue';
 import type { Services, Unsubscribe } from '@/shared/services/services';
 import { createRootStore, type RootStore } from '@/shared/store/rootStore';
 import type { TransientStore } from '@/shared/store/transientStore';
@@ -12,8 +12,11 @@ import { createStateRepository } from './stateRepository';
 
 const SAVE_DEBOUNCE_MILLISECONDS = 300;
 const MAX_SAVE_DELAY_MILLISECONDS = 2000;
-const READ_FAILURE_MESSAGE = 'Saved data could not be read';
-const WRITE_FAILURE_MESSAGE = 'Changes are not saved yet. Check that the device has free space.';
+const READ_FAILURE_TOAST: Toast = { message: 'Saved data could not be read', priority: 'failure' };
+const WRITE_FAILURE_TOAST: Toast = {
+  message: 'Changes are not saved yet. Check that the device has free space.',
+  priority: 'failure',
+};
 
 export interface Persistence {
   /** Saves after each change, and whenever the app stops being active. */
@@ -70,7 +73,7 @@ export async function loadPersistedStore(
       savedState = state;
       hasReportedWriteFailure = false;
     } catch {
-      if (!hasReportedWriteFailure) toastQueue.showToast({ message: WRITE_FAILURE_MESSAGE });
+      if (!hasReportedWriteFailure) toastQueue.showToast(WRITE_FAILURE_TOAST);
       hasReportedWriteFailure = true;
     }
   }
@@ -80,7 +83,7 @@ export async function loadPersistedStore(
     if (drawing?.strokes !== null) return;
     const [, result] = await attemptAsync(() => repository.loadStrokes(drawingId));
     if (result) rootStore.dispatch(setLoadedStrokes, drawingId, result.strokes);
-    if (!result || result.hasInvalidData) toastQueue.showToast({ message: READ_FAILURE_MESSAGE });
+    if (!result || result.hasInvalidData) toastQueue.showToast(READ_FAILURE_TOAST);
   }
 
   function startAutosave(): Unsubscribe {
@@ -106,7 +109,7 @@ export async function loadPersistedStore(
       maxDelayTimeout ??= setTimeout(saveNow, MAX_SAVE_DELAY_MILLISECONDS);
     }
 
-    if (hasReadFailure) toastQueue.showToast({ message: READ_FAILURE_MESSAGE, isExclusive: true });
+    if (hasReadFailure) toastQueue.showToast(READ_FAILURE_TOAST);
     // This writes the backup of invalid data, and any change made since loading.
     saveNow();
     const unsubscribeFromStore = rootStore.subscribe(scheduleSave);

@@ -1,4 +1,5 @@
 import { act, cleanup, render, screen } from '@testing-library/react-native';
+import { noop } from 'es-toolkit';
 import { Dimensions } from 'react-native';
 
 import { App } from '@/App';
@@ -10,12 +11,6 @@ import { createFakeServices } from '@/test/fakes/fakeServices';
 import { routeContext } from './routeContext';
 import { buildState, NOW, type StateFields } from './stateFactories';
 import { loadStoredState } from './storedState';
-
-// expo-linking builds the launch URL from the app manifest, which Jest does not have.
-jest.mock('expo-linking', () => ({
-  ...jest.requireActual('expo-linking'),
-  createURL: (path: string) => `dolisttimer://${path}`,
-}));
 
 export const PHONE_PORTRAIT = { width: 400, height: 800 };
 export const PHONE_LANDSCAPE = { width: 800, height: 400 };
@@ -43,15 +38,15 @@ afterEach(() => {
 /** Runs `action`, then lets the promises and renders that it causes finish. No fake time passes. */
 export async function runAndSettle(action: () => unknown) {
   await act(async () => {
-    await action();
+    // A handler's promise is not awaited, because it can wait for the answer to a dialog.
+    action();
   });
   await act(() => jest.advanceTimersByTimeAsync(0));
 }
 
 export async function advanceTime({ minutes = 0, seconds = 0, milliseconds = 0 }) {
-  await runAndSettle(() =>
-    jest.advanceTimersByTimeAsync(minutes * 60_000 + seconds * 1000 + milliseconds),
-  );
+  await act(() => jest.advanceTimersByTimeAsync(minutes * 60_000 + seconds * 1000 + milliseconds));
+  await runAndSettle(noop);
 }
 
 export async function setAppStatus(status: AppStatus) {

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { startTaskSession } from '@/features/tasks/store/taskReducers';
 import type { Drawing, Stroke } from '@/shared/model/drawing';
 import { createEmptyState, type RootState } from '@/shared/model/rootState';
 import type { EndedSession } from '@/shared/model/session';
@@ -101,4 +102,14 @@ export function buildTaskWithDrawing(title: string) {
     sessions: [session],
     drawings: [buildDrawing(session.id)],
   };
+}
+
+/** Returns a state whose timer started at `NOW`, with `strokes` on its canvas. */
+export function buildRunningState(strokes: Stroke[]) {
+  const state = buildState({
+    tasks: buildTodoTasks('sketch'),
+    drawings: [buildDrawing('running-session', strokes)],
+    hasRequestedNotificationPermission: true,
+  });
+  return startTaskSession(state, { taskId: 'sketch', sessionId: 'running-session', now: NOW });
 }

@@ -7,7 +7,7 @@ export function playAlertSound({ rootStore, services, toastQueue }: Runtime): vo
   const { soundId, volume } = rootStore.getState().settings;
   services.player.playSound(soundId, volume, () => {
     services.hapticFeedback.playHaptic('expiry');
-    toastQueue.showToast({ message: 'The alert sound could not be played' });
+    toastQueue.showToast({ message: 'The alert sound could not be played', priority: 'failure' });
   });
 }
 

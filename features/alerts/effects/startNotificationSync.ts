@@ -69,6 +69,7 @@ export function startNotificationSync(runtime: Runtime): Unsubscribe {
       if (!hasReportedFailure) {
         toastQueue.showToast({
           message: 'Alerts could not be set. Keep the app open to hear them.',
+          priority: 'failure',
         });
       }
       hasReportedFailure = true;

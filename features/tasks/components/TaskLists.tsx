@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -29,6 +29,10 @@ export function TaskLists({ searchQuery }: { searchQuery: string | null }): Reac
 
   const query = searchQuery?.trim() ?? '';
   const isFiltered = query !== '';
+  const contextValue = useMemo(
+    () => ({ today, isFiltered, detectDoubleTap }),
+    [today, isFiltered, detectDoubleTap],
+  );
   const todoTasks = searchTasks(allTodoTasks, query);
   const historyTasks = searchTasks(allHistoryTasks, query);
   const Lists = hasTwoColumns ? ColumnTaskLists : StackedTaskLists;
@@ -42,7 +46,7 @@ export function TaskLists({ searchQuery }: { searchQuery: string | null }): Reac
           hint="Search looks in titles and notes. Try fewer words."
         />
       ) : (
-        <TaskListContext value={{ today, isFiltered, detectDoubleTap }}>
+        <TaskListContext value={contextValue}>
           <Lists todoTasks={todoTasks} historyTasks={historyTasks} />
         </TaskListContext>
       )}

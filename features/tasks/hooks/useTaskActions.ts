@@ -56,7 +56,7 @@ export function useTaskActions(): TaskActions {
     const deletionCount = rootStore.getState().undoableDeletions.length;
     toastQueue.showToast({
       message: deletionCount === 1 ? 'Task deleted' : `${deletionCount} tasks deleted`,
-      isExclusive: true,
+      priority: 'deletionUndo',
       action: { label: 'Undo', onPress: () => rootStore.dispatch(undoDeletions) },
       onExpire: () => rootStore.dispatch(discardUndoableDeletions),
     });

@@ -11,25 +11,22 @@ import { IconButton } from '@/shared/components/IconButton';
 import { RADIUS, SPACING } from '@/shared/constants/tokens';
 import { useColors } from '@/shared/hooks/useColors';
 import { useWindowLayout } from '@/shared/hooks/useWindowLayout';
-import { isActiveSession, type Session } from '@/shared/model/session';
-import type { Task } from '@/shared/model/task';
-import { getCurrentSession, getCurrentTask } from '@/shared/store/selectors';
-import { useRootSelector } from '@/shared/store/storeHooks';
+import { isActiveSession } from '@/shared/model/session';
 import { openTimer } from '@/shared/utils/navigation';
 import { formatCountdown } from '@/shared/utils/timeFormat';
 
+import { type CurrentTimer, useCurrentTimer } from '../hooks/useCurrentTimer';
 import { useRemainingSeconds } from '../hooks/useRemainingSeconds';
 import { useTimerActions } from '../hooks/useTimerActions';
 import { EXPIRY_MESSAGES, getSessionTitle, SESSION_COLORS } from '../utils/sessionAppearance';
 
 /** Shows the current session on Home, and opens Timer. */
 export function TimerBar(): ReactNode {
-  const session = useRootSelector(getCurrentSession);
-  const task = useRootSelector(getCurrentTask);
-  return session && task && <SessionBar session={session} task={task} />;
+  const timer = useCurrentTimer();
+  return timer && <SessionBar {...timer} />;
 }
 
-function SessionBar({ session, task }: { session: Session; task: Task }): ReactNode {
+function SessionBar({ session, task }: CurrentTimer): ReactNode {
   const colors = useColors();
   const { isCompactHeight } = useWindowLayout();
   const { pauseTimer, resumeTimer } = useTimerActions(session);
