@@ -12,7 +12,9 @@ export const timestampSchema = v.custom<string>(
     !Number.isNaN(Date.parse(input)),
 );
 
-export const nonNegativeIntegerSchema = createIntegerSchema({ min: 0, max: Infinity });
+export const nonNegativeIntegerSchema = v.custom<number>(
+  (input) => typeof input === 'number' && input % 1 === 0 && input >= 0,
+);
 
 export interface IntegerRange {
   min: number;

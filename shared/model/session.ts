@@ -49,11 +49,8 @@ const endedSessionSchema = v.object({
   endedAt: timestampSchema,
 });
 
-export const sessionSchema = v.union([
-  endedSessionSchema,
-  runningSessionSchema,
-  pausedSessionSchema,
-]);
+/** Nearly every stored session has ended, so that schema is tried first. */
+export const sessionSchemas = [endedSessionSchema, runningSessionSchema, pausedSessionSchema];
 
 export type PauseInterval = v.InferOutput<typeof pauseIntervalSchema>;
 export type RunningSession = v.InferOutput<typeof runningSessionSchema>;

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 
 import type { Drawing } from '@/shared/model/drawing';
 import { createEmptyState, type RootState } from '@/shared/model/rootState';
-import { sessionSchema } from '@/shared/model/session';
+import { sessionSchemas } from '@/shared/model/session';
 import { type Settings, settingsSchema } from '@/shared/model/settings';
 import { taskSchema } from '@/shared/model/task';
 import type { KeyValueStorage } from '@/shared/services/services';
@@ -82,7 +82,7 @@ export async function readState(
       storage,
       chunkKeys.fields.sessions,
       root.sessions,
-      createRecordParser(sessionSchema),
+      createRecordParser(...sessionSchemas),
     ),
     readRecords(storage, chunkKeys.fields.drawings, root.drawings, parseDrawing),
   ]);

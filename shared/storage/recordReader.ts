@@ -22,8 +22,28 @@ export function parseJson(json: string | null): unknown {
   return value;
 }
 
-export function createRecordParser<Item>(schema: v.GenericSchema<Item>): RecordParser<Item> {
-  return (input) => (v.is(schema, input) ? input : undefined);
+type RecordSchema = v.ObjectSchema<v.ObjectEntries, undefined>;
+
+function isObject(input: unknown): input is Record<string, unknown> {
+  return typeof input === 'object' && input !== null;
+}
+
+/** Accepts a record that matches any of `schemas`. */
+export function createRecordParser<Schemas extends RecordSchema[]>(
+  ...schemas: Schemas
+): RecordParser<v.InferOutput<Schemas[number]>> {
+  const fieldLists = schemas.map(({ entries }) =>
+    Object.entries(entries).map(([name, schema]) => ({ name, schema })),
+  );
+
+  // An object schema copies its input, which costs more than all the checks of its fields.
+  function isRecord(input: unknown): input is v.InferOutput<Schemas[number]> {
+    if (!isObject(input)) return false;
+    return fieldLists.some((fields) =>
+      fields.every(({ name, schema }) => v.is(schema, input[name])),
+    );
+  }
+  return (input) => (isRecord(input) ? input : undefined);
 }
 
 function parseRecords<Item>(
@@ -53,7 +73,7 @@ export async function readRecords<Item>(
   );
   const parts = [...chunks, parseRecords(inlineRecords, parseRecord)];
   return {
-    records: parts.flatMap((part) => part.records),
+    records: new Array<Item>().concat(...parts.map((part) => part.records)),
     validChunks: chunks.filter((chunk) => chunk.isValid),
     hasInvalidData: parts.some((part) => !part.isValid),
   };

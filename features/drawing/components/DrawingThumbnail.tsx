@@ -6,11 +6,11 @@ import { AppText } from '@/shared/components/AppText';
 import { Card } from '@/shared/components/Card';
 import { SPACING } from '@/shared/constants/tokens';
 import { openScreen } from '@/shared/utils/navigation';
-import { createCroppedViewport } from '../utils/viewport';
 
 import { StrokeLayer } from './StrokeLayer';
 import { useDrawing } from '../hooks/useDrawing';
 import { useDrawingDate } from '../hooks/useDrawingDate';
+import { createCroppedViewport } from '../utils/viewport';
 
 const THUMBNAIL_SIZE = { width: 124, height: 88 };
 const THUMBNAIL_WIDTH_SCALE = 0.4;

@@ -10,11 +10,11 @@ import { useConfirmation } from '@/shared/hooks/useConfirmation';
 import { useLayoutSize } from '@/shared/hooks/useLayoutSize';
 import type { Drawing } from '@/shared/model/drawing';
 import { useRuntime } from '@/shared/runtime/runtimeContext';
-import { createFittedViewport } from '../utils/viewport';
 
 import { StrokeLayer } from './StrokeLayer';
 import { useDrawingDate } from '../hooks/useDrawingDate';
 import { deleteDrawing } from '../store/drawingReducers';
+import { createFittedViewport } from '../utils/viewport';
 
 export function DrawingViewer({ drawing }: { drawing: Drawing }): ReactNode {
   const { rootStore, services } = useRuntime();

@@ -11,8 +11,15 @@ import { flattenSampleCurve } from './sampleCurve';
 const SIMPLIFICATION_TOLERANCE = 0.3;
 const COORDINATE_SCALE = 10_000;
 
+/** Simplification is quadratic for hatching, so it runs on sections of this many segments. */
+const SECTION_SEGMENT_COUNT = 128;
+
 function simplifyToLimit(polyline: Point[], tolerance: number): Point[] {
-  const simplified = simplify(polyline, tolerance);
+  const simplified = polyline.slice(0, 1);
+  for (let start = 0; start < polyline.length - 1; start += SECTION_SEGMENT_COUNT) {
+    const section = polyline.slice(start, start + SECTION_SEGMENT_COUNT + 1);
+    simplified.push(...simplify(section, tolerance, true).slice(1));
+  }
   return simplified.length <= MAX_STROKE_POINT_COUNT
     ? simplified
     : simplifyToLimit(simplified, tolerance * 2);

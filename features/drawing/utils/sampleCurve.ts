@@ -4,7 +4,7 @@ import type { Point } from '@/shared/utils/geometry';
 // touch samples, with the samples as control points.
 
 /** The largest distance between the curve and `flattenSampleCurve`'s polyline, in layout points. */
-const FLATTENING_TOLERANCE = 0.1;
+const FLATTENING_TOLERANCE = 0.2;
 
 function getMidpoint(a: Point, b: Point): Point {
   'worklet';

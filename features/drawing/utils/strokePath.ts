@@ -5,7 +5,7 @@ import type { Point, Size } from '@/shared/utils/geometry';
 import { createPathStart, formatPoint } from './sampleCurve';
 
 /** How far the rounded path may pass from a stored point, in layout points. */
-const MAX_ROUNDING_DEVIATION = 0.6;
+const MAX_ROUNDING_DEVIATION = 0.45;
 
 function movePointToward(point: Point, target: Point, fraction: number): Point {
   return {

@@ -2,22 +2,21 @@ import type { RootState } from '@/shared/model/rootState';
 import type { ActiveSession } from '@/shared/model/session';
 import type { Task } from '@/shared/model/task';
 import { getActiveSession } from '@/shared/store/selectors';
+import { createIncrementalSort } from '@/shared/utils/incrementalSort';
 import { memoizeByIdentity } from '@/shared/utils/memoizeByIdentity';
 
 const sortTodoTasks = memoizeByIdentity((tasks: Task[]) =>
   tasks.filter((task) => task.status === 'todo').sort((a, b) => a.position - b.position),
 );
 
-function compareCompletionTimes(a: Task, b: Task): number {
-  if (a.completedAt === b.completedAt) return 0;
-  return (a.completedAt ?? '') < (b.completedAt ?? '') ? -1 : 1;
-}
+// Sorting years of History again would take most of a frame after every change to any task.
+const sortByCompletionTime = createIncrementalSort<Task>((a, b) => {
+  if (a.completedAt === b.completedAt) return a.id > b.id ? -1 : 1;
+  return (a.completedAt ?? '') > (b.completedAt ?? '') ? -1 : 1;
+});
 
 const sortHistoryTasks = memoizeByIdentity((tasks: Task[]) =>
-  tasks
-    .filter((task) => task.status === 'done')
-    .sort(compareCompletionTimes)
-    .reverse(),
+  sortByCompletionTime(tasks.filter((task) => task.status === 'done')),
 );
 
 /** Returns To-Do from top to bottom. */
