@@ -20,6 +20,19 @@ export function emulateNativeTouches(): void {
   }
   addEventListener('click', suppressClickAfterGesture, { capture: true });
 
+  // A browser stops reporting a captured pointer when the lifted row scrolls away and unmounts.
+  function captureDragOnList({ target, pointerId, buttons }: PointerEvent): void {
+    if (buttons === 0 || !isRowLifted() || !(target instanceof Element)) return;
+    target.closest('[data-testid$="-list"]')?.setPointerCapture(pointerId);
+  }
+  addEventListener('pointermove', captureDragOnList);
+
+  // gesture-handler would cancel the drag when the capture moves.
+  function hideCaptureChange(event: Event): void {
+    if (isRowLifted()) event.stopPropagation();
+  }
+  addEventListener('lostpointercapture', hideCaptureChange, { capture: true });
+
   function suppressDuringDrag(event: Event): void {
     if (isRowLifted() && event.cancelable) event.preventDefault();
   }

@@ -12,6 +12,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { noop } from 'es-toolkit';
 
 import { emulateNativeLayout } from './emulateNativeLayout';
+import { emulateNativeSubmit } from './emulateNativeSubmit';
 import { emulateNativeTouches } from './emulateNativeTouches';
 import { fakeAppearanceController } from './fakeAppearanceController';
 import { fakeDialogPresenter } from './fakeDialogPresenter';
@@ -39,6 +40,7 @@ export async function setUpPreview(): Promise<Services> {
   };
 
   emulateNativeLayout();
+  emulateNativeSubmit();
   emulateNativeTouches();
   if (query.has('sampleData') && (await services.storage.getItem(ROOT_KEY)) === null) {
     await createStateRepository(services).saveState(createSampleState(new Date()));

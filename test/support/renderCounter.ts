@@ -13,8 +13,9 @@ const PERFORMED_WORK_FLAG = 1;
 let renderedNames: string[] | undefined;
 
 function collectRenderedNames(fiber: Fiber, names: string[]) {
-  if (typeof fiber.type === 'function' && fiber.flags & PERFORMED_WORK_FLAG)
+  if (typeof fiber.type === 'function' && fiber.flags & PERFORMED_WORK_FLAG) {
     names.push(fiber.type.name);
+  }
   // React keeps the previous children of a subtree that it skipped.
   if (fiber.child === fiber.alternate?.child) return;
   for (let child = fiber.child; child; child = child.sibling) collectRenderedNames(child, names);

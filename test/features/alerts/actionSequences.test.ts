@@ -50,9 +50,9 @@ async function runScenario({ latencyMilliseconds, steps }: Scenario) {
 
   for (const [index, { name, choice, waitMilliseconds }] of steps.entries()) {
     const userAction = USER_ACTIONS[name];
-    if (userAction)
+    if (userAction) {
       runtime.rootStore.dispatch(userAction, { choice, newId: `step-${index}`, now: new Date() });
-    else services.appLifecycle.setStatus('background');
+    } else services.appLifecycle.setStatus('background');
     if (name === 'relaunch') runtime.terminate();
     await jest.advanceTimersByTimeAsync(
       name === 'relaunch' ? waitMilliseconds + 2000 : waitMilliseconds,

@@ -1,7 +1,7 @@
-import { advanceTime, device, launchApp, readSavedState, relaunchApp } from '@/test/support/app';
 import { State } from 'react-native-gesture-handler';
 
 import { CHUNK_KEY_PREFIX } from '@/shared/storage/storageFormat';
+import { advanceTime, device, launchApp, readSavedState, relaunchApp } from '@/test/support/app';
 import { swipeRow } from '@/test/support/listGestures';
 import { getButton, getTitles, getToastMessage } from '@/test/support/queries';
 import {

@@ -9,8 +9,8 @@ import { createStateRepository } from '@/shared/storage/stateRepository';
 import { CHUNK_KEY_PREFIX, ROOT_KEY } from '@/shared/storage/storageFormat';
 import { createFakeServices } from '@/test/fakes/fakeServices';
 import { ANDROID_READ_LIMIT_BYTES } from '@/test/fakes/fakeStorage';
-import { createNoisySamples, createRandom, RANDOM_CANVAS_SIZE } from '@/test/support/randomData';
 import { PROPERTY_SEED } from '@/test/support/propertySeed';
+import { createNoisySamples, createRandom, RANDOM_CANVAS_SIZE } from '@/test/support/randomData';
 import {
   buildDrawing,
   buildSession,
