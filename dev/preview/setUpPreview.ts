@@ -21,13 +21,18 @@ import { createFakeNotifier } from './fakeNotifier';
 import { createFakeToastPresenter } from './fakeToastPresenter';
 import { createSampleState } from '../sampleData/sampleState';
 
+/** In a browser, expo-localization does not report the clock format. */
+function uses24HourClock(): boolean {
+  return !new Intl.DateTimeFormat(undefined, { hour: 'numeric' }).resolvedOptions().hour12;
+}
+
 /** Returns the device services that work in a browser, and fakes for the others. */
 export async function setUpPreview(): Promise<Services> {
   const query = new URLSearchParams(location.search);
   const services: Services = {
     appLifecycle: deviceAppLifecycle,
     idGenerator: deviceIdGenerator,
-    locale: deviceLocale,
+    locale: { ...deviceLocale, uses24HourClock },
     player: createDevicePlayer(),
     storage: AsyncStorage,
     wakeLock: deviceWakeLock,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { parseQuickAdd } from '@/features/quickAdd/utils/parseQuickAdd';
 import { PROPERTY_SEED } from '@/test/support/propertySeed';

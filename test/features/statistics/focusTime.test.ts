@@ -1,5 +1,5 @@
 import { range, sum } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { getDayPeriod, getFocusedSeconds } from '@/features/statistics/utils/focusTime';
 import { getStreakDayCount } from '@/features/statistics/utils/streak';

@@ -21,7 +21,7 @@ test.each([
 ] as const)('%s calls %s(%j)', (event, libraryFunction, style) => {
   deviceHapticFeedback.playHaptic(event);
 
-  expect(Haptics[libraryFunction]).toHaveBeenCalledWith(style);
+  expect(jest.mocked(Haptics)[libraryFunction]).toHaveBeenCalledWith(style);
 });
 
 test('expiry also runs the vibration motor', () => {

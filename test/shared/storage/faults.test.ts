@@ -1,5 +1,5 @@
 import { isEqual, range } from 'es-toolkit';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { deleteTask, discardUndoableDeletions } from '@/features/tasks/store/deletionReducers';
 import {

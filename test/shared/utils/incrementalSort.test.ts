@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { createIncrementalSort } from '@/shared/utils/incrementalSort';
 import { PROPERTY_SEED } from '@/test/support/propertySeed';
