@@ -161,6 +161,16 @@ for (const [layout, viewport] of Object.entries({
         await expect(getTitles(page, 'todo').first()).toHaveText('Task 60');
       });
 
+      test('a drop that changed nothing does not affect the next drag', async ({ page }) => {
+        await liftRow(page, 'Task 6');
+        await dropRow(page);
+        await scrollToRow(page, 'Task 14');
+
+        await dragRow(page, 'Task 11', getRow(page, 'Task 12'));
+
+        await expect(getTitles(page, 'todo')).toContainText(['Task 12', 'Task 11', 'Task 13']);
+      });
+
       test('a History row drops at its index in a scrolled To-Do', async ({ page }) => {
         await scrollToRow(page, 'Task 60');
         await scrollToRow(page, 'Reopened');

@@ -1,3 +1,4 @@
+import { router, usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useSessionStart } from '@/features/timer/hooks/useSessionStart';
@@ -15,6 +16,7 @@ import { isAwaitingCompletion } from '../store/expectedNotifications';
 export function useNotificationResponses(onCompleteTask: (taskId: string) => void): void {
   const { rootStore, transientStore, toastQueue, services } = useRuntime();
   const requestSessionStart = useSessionStart();
+  const isViewerOpen = usePathname().startsWith('/drawing/');
 
   function openSession(session: Session, kind: NotificationKind): void {
     const isOnTimer = session.id === rootStore.getState().currentSessionId;
@@ -45,6 +47,8 @@ export function useNotificationResponses(onCompleteTask: (taskId: string) => voi
     }
 
     transientStore.setState({ unannouncedExpiry: null });
+    // Timer replaces only the top screen, and the viewer has the editor under it.
+    if (isViewerOpen) router.dismiss();
     if (action === 'open') return openSession(session, notification.kind);
     // Either button ends this condition, so a response that is delivered twice acts once.
     if (!isAwaitingCompletion(state, session)) return;

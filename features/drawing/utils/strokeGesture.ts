@@ -15,6 +15,8 @@ import { createCurveSegment, createPathStart, formatPoint } from './sampleCurve'
 const STYLUS_POINTER_TYPE = PointerType.STYLUS;
 /** A resting finger reports movements below this distance, in layout points. */
 const MIN_SAMPLE_DISTANCE = 0.5;
+/** A touch that the system cancels within this distance was an edge swipe or a palm. */
+const MIN_CANCELLED_STROKE_EXTENT = 64;
 
 export interface ActiveStroke {
   touchId: number;
@@ -35,6 +37,13 @@ interface StrokeGestureOptions {
 export function getActivePath(stroke: ActiveStroke): string {
   'worklet';
   return `${stroke.curvePath}L${formatPoint(stroke.lastSample)}`;
+}
+
+function isDeliberateStroke({ samples, lastSample }: ActiveStroke): boolean {
+  'worklet';
+  return samples.some(
+    ({ x, y }) => Math.hypot(x - lastSample.x, y - lastSample.y) >= MIN_CANCELLED_STROKE_EXTENT,
+  );
 }
 
 /** Returns the gesture that draws. Everything but `onStrokeEnd` runs on the UI thread. */
@@ -99,9 +108,18 @@ export function createStrokeGesture({
     }
   }
 
-  function finishStrokeOfChangedTouch({ changedTouches }: GestureTouchEvent): void {
+  function handleTouchesUp(event: GestureTouchEvent): void {
     'worklet';
-    if (changedTouches.some(({ id }) => id === activeStroke.get()?.touchId)) finishStroke();
+    handleTouchesMove(event);
+    if (event.changedTouches.some(({ id }) => id === activeStroke.get()?.touchId)) finishStroke();
+  }
+
+  function handleTouchesCancelled({ changedTouches }: GestureTouchEvent): void {
+    'worklet';
+    const stroke = activeStroke.get();
+    if (!stroke || !changedTouches.some(({ id }) => id === stroke.touchId)) return;
+    if (isDeliberateStroke(stroke)) finishStroke();
+    else activeStroke.set(null);
   }
 
   // The touch callbacks start at the first contact. A pan's own callbacks start after it has moved.
@@ -110,10 +128,7 @@ export function createStrokeGesture({
     .minDistance(0)
     .onTouchesDown(handleTouchesDown)
     .onTouchesMove(handleTouchesMove)
-    .onTouchesUp((event) => {
-      handleTouchesMove(event);
-      finishStrokeOfChangedTouch(event);
-    })
-    .onTouchesCancelled(finishStrokeOfChangedTouch)
+    .onTouchesUp(handleTouchesUp)
+    .onTouchesCancelled(handleTouchesCancelled)
     .onFinalize(finishStroke);
 }

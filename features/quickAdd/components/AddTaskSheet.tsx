@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { TitleBar } from '@/shared/components/TitleBar';
@@ -27,6 +27,7 @@ export function AddTaskSheet(): ReactNode {
     if (result === 'rejected') return;
     skipDiscardConfirmation();
     if (result === 'timerStarted') return openTimer();
+    Keyboard.dismiss();
     closeScreen();
     toastQueue.showToast({ message: 'Added to To-Do' });
   }

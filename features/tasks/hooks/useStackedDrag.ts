@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import type { DragEndParams, DraggableFlatListProps } from 'react-native-draggable-flatlist';
 import { State } from 'react-native-gesture-handler';
 
@@ -19,14 +19,35 @@ interface StackedDrag {
   listProps: Omit<DraggableFlatListProps<StackedItem>, 'renderItem'>;
 }
 
+/** The list resets these only when a drop changes the order, and the next drag would inherit them. */
+function resetDragValues({
+  activeIndexAnim,
+  spacerIndexAnim,
+  touchTranslate,
+}: ListDragValues): void {
+  activeIndexAnim.set(-1);
+  spacerIndexAnim.set(-1);
+  touchTranslate.set(0);
+}
+
+/** Puts down a lifted row that has not moved. The list misses a touch that is cancelled by then. */
+function releaseUnmovedRow(dragValues: ListDragValues | undefined): void {
+  dragValues?.isTouchActiveNative.set(false);
+}
+
 /** Connects DraggableFlatList's reordering of `items` to the task lists. */
 export function useStackedDrag(items: StackedItem[]): StackedDrag {
-  const { hapticFeedback } = useServices();
+  const { hapticFeedback, appLifecycle } = useServices();
   const { dropTask } = useTaskActions();
   const [dragValues, setDragValues] = useState<ListDragValues>();
   // The list abandons a drag without a callback if its keys change, so a drag keeps its own items.
   const [drag, setDrag] = useState<{ task: Task; items: StackedItem[] }>();
   const [dropCount, setDropCount] = useState(0);
+
+  useEffect(
+    () => appLifecycle.subscribe(() => releaseUnmovedRow(dragValues)),
+    [appLifecycle, dragValues],
+  );
 
   function handleDragBegin(index: number): void {
     const item = items[index];
@@ -42,6 +63,7 @@ export function useStackedDrag(items: StackedItem[]): StackedDrag {
     if (item?.type === 'task' && !isCancelled) {
       dropTask(item.task.id, getStackedDropTarget(data, to));
     }
+    if (dragValues) resetDragValues(dragValues);
     setDrag(undefined);
     setDropCount(dropCount + 1);
   }
@@ -61,6 +83,7 @@ export function useStackedDrag(items: StackedItem[]): StackedDrag {
       onAnimValInit: setDragValues,
       onDragBegin: handleDragBegin,
       onDragEnd: handleDragEnd,
+      onScrollBeginDrag: () => releaseUnmovedRow(dragValues),
     },
   };
 }

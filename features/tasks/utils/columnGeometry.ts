@@ -28,7 +28,7 @@ export interface RowMove {
   target: RowLocation;
 }
 
-export function getColumnAtPoint(geometry: ColumnGeometry, point: Point): TaskStatus {
+function getColumnAtPoint(geometry: ColumnGeometry, point: Point): TaskStatus {
   'worklet';
   return point.x < geometry.columnWidth + COLUMN_GAP / 2 ? 'todo' : 'done';
 }

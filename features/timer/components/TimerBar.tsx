@@ -13,7 +13,7 @@ import { useColors } from '@/shared/hooks/useColors';
 import { useWindowLayout } from '@/shared/hooks/useWindowLayout';
 import { isActiveSession } from '@/shared/model/session';
 import { openTimer } from '@/shared/utils/navigation';
-import { formatCountdown } from '@/shared/utils/timeFormat';
+import { formatCountdown, formatDuration } from '@/shared/utils/timeFormat';
 
 import { type CurrentTimer, useCurrentTimer } from '../hooks/useCurrentTimer';
 import { useRemainingSeconds } from '../hooks/useRemainingSeconds';
@@ -43,7 +43,8 @@ function SessionBar({ session, task }: CurrentTimer): ReactNode {
       <AppPressable
         isRow
         aria-label="Open timer"
-        accessibilityHint={`${title}, ${session.state}`}
+        // Whole minutes, so that a screen reader does not announce every tick.
+        aria-valuetext={`${title}, ${session.state}, ${formatDuration(remainingSeconds)} left`}
         onPress={openTimer}
         style={styles.summary}
       >

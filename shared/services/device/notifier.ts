@@ -8,6 +8,7 @@ import {
   type NotificationResponse,
   type Notifier,
 } from '../notifier';
+import { deviceAppLifecycle } from './appLifecycle';
 import { createContent, parseRequest } from './notificationContent';
 import { getChannelId, registerChannelsAndCategories } from './notificationSetup';
 
@@ -30,7 +31,10 @@ async function getForegroundBehavior({
   request,
 }: Notifications.Notification): Promise<Notifications.NotificationBehavior> {
   const notification = parseRequest(request);
-  const isShown = notification !== undefined && isShownInForeground(notification.kind);
+  // Android still calls this for a moment after the app has left, when the `Player` stays silent.
+  const hasLeftForeground = deviceAppLifecycle.getStatus() === 'background';
+  const isShown =
+    notification !== undefined && (hasLeftForeground || isShownInForeground(notification.kind));
   const isAudible = isShown && notification.soundId !== null;
   return {
     shouldShowList: isShown,

@@ -1,9 +1,14 @@
-import { AccessibilityInfo, Keyboard, Platform } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, TextInput } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
 import { TOAST_COLORS } from '@/shared/constants/colors';
 
 import type { ToastPresenter } from '../services';
+
+/** A keyboard that is closing still has metrics, but no field has focus by then. */
+function getKeyboardHeight(): number {
+  return TextInput.State.currentlyFocusedInput() ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
 
 export function createDeviceToastPresenter(): ToastPresenter {
   let bottomOffset = 0;
@@ -15,7 +20,7 @@ export function createDeviceToastPresenter(): ToastPresenter {
         duration: Snackbar.LENGTH_INDEFINITE,
         numberOfLines: 3,
         // The snackbar is pinned to the bottom of the window, which the keyboard covers.
-        marginBottom: Math.ceil(Math.max(bottomOffset, Keyboard.metrics()?.height ?? 0)),
+        marginBottom: Math.ceil(Math.max(bottomOffset, getKeyboardHeight())),
         backgroundColor: TOAST_COLORS.background,
         textColor: TOAST_COLORS.text,
         action: action && {

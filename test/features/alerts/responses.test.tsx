@@ -4,7 +4,13 @@ import { advanceTime, launchApp, quitApp, readSavedState, setAppStatus } from '@
 import { drawLine, getStrokePaths } from '@/test/support/drawingGestures';
 import { swipeRow } from '@/test/support/listGestures';
 import { getCountdown, getTitles, getToastMessage } from '@/test/support/queries';
-import { pressButton, submitQuickAdd, tapNotification } from '@/test/support/userActions';
+import {
+  openEditor,
+  pressButton,
+  submitQuickAdd,
+  tapNotification,
+  typeText,
+} from '@/test/support/userActions';
 
 beforeEach(async () => {
   await launchApp({ settings: { reminderDelayMinutes: 1 } });
@@ -93,5 +99,35 @@ describe.each(['markDone', 'extend'] as const)('the %s action', (action) => {
     await advanceTime({ seconds: 1 });
 
     expect(getCountdown()).toBe('09:59');
+  });
+});
+
+describe('while another screen is open', () => {
+  async function tapFromBackground(kind: 'focusEnd' | 'reminder') {
+    await setAppStatus('background');
+    await advanceTime({ minutes: 2 });
+    await tapNotification(kind);
+    await setAppStatus('active');
+  }
+
+  test('the end alert replaces both the drawing viewer and the editor with Timer', async () => {
+    await openEditor('tea');
+    await pressButton(/^Open drawing/);
+
+    await tapFromBackground('focusEnd');
+    await pressButton('Go back');
+
+    expect(screen.getByTestId('home-screen')).toBeOnTheScreen();
+  });
+
+  test('the reminder keeps the unsaved edits of another task', async () => {
+    await submitQuickAdd('other');
+    await openEditor('other');
+    await typeText('Note', 'draft');
+
+    await tapFromBackground('reminder');
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('draft');
   });
 });

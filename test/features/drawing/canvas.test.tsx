@@ -69,12 +69,15 @@ describe('a stroke', () => {
     expect(getStrokePaths()).toEqual(['M100 200l0.01 0L300 200']);
   });
 
-  test('is kept when the system cancels its touch', async () => {
-    await sendTouch('Down', [100, 200]);
-    await sendTouch('Move', [300, 200]);
-    await sendTouch('Cancelled', [300, 200]);
+  test.each([
+    ['is kept', 200, 1],
+    ['is discarded as an edge swipe', 30, 0],
+  ])('%s when the system cancels its touch after %i points', async (_result, x, strokeCount) => {
+    await sendTouch('Down', [0, 200]);
+    await sendTouch('Move', [x, 200]);
+    await sendTouch('Cancelled', [x, 200]);
 
-    expect(getStrokePaths()).toHaveLength(1);
+    expect(getStrokePaths()).toHaveLength(strokeCount);
   });
 
   test('completes through 00:00 while the banner stays', async () => {

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import { Linking, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 
 import { createDeviceNotifier } from '@/shared/services/device/notifier';
 import type { LocalNotification } from '@/shared/services/notifier';
@@ -54,6 +54,7 @@ function createPermissionStatus(granted: boolean) {
 
 beforeEach(() => {
   jest.clearAllMocks();
+  AppState.currentState = 'active';
   library.requestPermissionsAsync.mockResolvedValue(createPermissionStatus(true));
   library.getLastNotificationResponse.mockReturnValue(null);
 });
@@ -203,6 +204,18 @@ test.each([
     });
   },
 );
+
+test('the foreground handler sounds the end alert if the app has just left the foreground', async () => {
+  const request = await createNativeRequest(END_ALERT);
+  const handler = library.setNotificationHandler.mock.lastCall![0]!;
+
+  AppState.currentState = 'background';
+
+  expect(await handler.handleNotification({ date: 0, request })).toMatchObject({
+    shouldShowBanner: true,
+    shouldPlaySound: true,
+  });
+});
 
 test('delivers and clears the response that launched the app', async () => {
   library.getLastNotificationResponse.mockReturnValue(await createNativeResponse('extend'));

@@ -1,5 +1,11 @@
 import { noop } from 'es-toolkit';
-import { AccessibilityInfo, Keyboard, type KeyboardMetrics, Platform } from 'react-native';
+import {
+  AccessibilityInfo,
+  Keyboard,
+  type KeyboardMetrics,
+  Platform,
+  TextInput,
+} from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
 import { createDeviceToastPresenter } from '@/shared/services/device/toastPresenter';
@@ -25,10 +31,11 @@ test('shows a message with its action until it is dismissed', () => {
 });
 
 test.each([
-  ['the timer bar', undefined, 120],
-  ['the keyboard', { height: 300.4 } as KeyboardMetrics, 301],
-])('clears %s', (_obstacle, keyboardMetrics, marginBottom) => {
-  jest.spyOn(Keyboard, 'metrics').mockReturnValueOnce(keyboardMetrics);
+  ['the keyboard while a field has focus', {}, 301],
+  ['only the timer bar while the keyboard closes', null, 120],
+])('clears %s', (_description, focusedInput, marginBottom) => {
+  jest.spyOn(Keyboard, 'metrics').mockReturnValue({ height: 300.4 } as KeyboardMetrics);
+  TextInput.State.currentlyFocusedInput = jest.fn().mockReturnValue(focusedInput);
   const presenter = createDeviceToastPresenter();
   presenter.setBottomOffset(120);
 
