@@ -6,7 +6,7 @@ import { useNotificationResponses } from '@/features/alerts/hooks/useNotificatio
 import { useShakeToAdd } from '@/features/quickAdd/hooks/useShakeToAdd';
 import { useTaskActions } from '@/features/tasks/hooks/useTaskActions';
 import { useExpiryAnnouncement } from '@/features/timer/hooks/useExpiryAnnouncement';
-import { useToastOffset } from '@/features/timer/hooks/useToastOffset';
+import { useToastPlacement } from '@/features/timer/hooks/useToastPlacement';
 import { useWakeLock } from '@/features/timer/hooks/useWakeLock';
 import { useColors } from '@/shared/hooks/useColors';
 
@@ -19,7 +19,7 @@ export default function RootLayout(): ReactNode {
   const colors = useColors();
   const isMotionReduced = useReducedMotion();
 
-  useToastOffset();
+  useToastPlacement();
   useWakeLock();
   useShakeToAdd();
   useNotificationResponses(useTaskActions().completeTask);

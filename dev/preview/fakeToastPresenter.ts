@@ -8,18 +8,14 @@ export function createFakeToastPresenter(): ToastPresenter {
   toast.style.background = TOAST_COLORS.background;
   toast.style.color = TOAST_COLORS.text;
   toast.style.setProperty('--action-color', TOAST_COLORS.action);
-  let bottomOffset = 0;
 
   return {
-    showToast(message, action) {
+    showToast({ message, action, bottomOffset }) {
       toast.replaceChildren(createElement('span', {}, message));
       if (action) toast.append(createButton(action.label, action.onPress));
       toast.style.marginBottom = `${bottomOffset}px`;
       document.body.append(toast);
     },
     dismissToast: () => toast.remove(),
-    setBottomOffset(offset) {
-      bottomOffset = offset;
-    },
   };
 }

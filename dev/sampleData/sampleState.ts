@@ -12,7 +12,7 @@ import { createRootStore } from '@/shared/store/rootStore';
 import { addMinutes } from 'date-fns/addMinutes';
 import { subHours } from 'date-fns/subHours';
 
-import { createSampleStrokes, SAMPLE_CANVAS_SIZE } from './sampleStrokes';
+import { createSampleStrokes } from './sampleStrokes';
 
 interface SampleTask {
   title: string;
@@ -69,7 +69,6 @@ export function createSampleState(now: Date): RootState {
       dispatch(setStrokes, {
         sessionId,
         strokes: hasDrawing ? createSampleStrokes() : [],
-        aspectRatio: SAMPLE_CANVAS_SIZE.width / SAMPLE_CANVAS_SIZE.height,
         newDrawingId: `sample-drawing-${hoursAgo}`,
       });
       dispatch(closeCurrentSession, addMinutes(startedAt, minutes));

@@ -4,7 +4,7 @@ import type { PenColor, Stroke } from '@/shared/model/drawing';
 import type { Point } from '@/shared/utils/geometry';
 import { range } from 'es-toolkit';
 
-export const SAMPLE_CANVAS_SIZE = { width: 1180, height: 820 };
+const SAMPLE_CANVAS_SIZE = { width: 1180, height: 820 };
 
 function createCurve(color: PenColor, samples: Point[]): Stroke {
   return createStroke(samples, SAMPLE_CANVAS_SIZE, getStrokeStyle({ ...DEFAULT_PEN, color }));

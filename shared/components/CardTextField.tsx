@@ -46,6 +46,6 @@ export function CardTextField({
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', borderWidth: OUTLINE_WIDTH },
   field: { flex: 1, minWidth: 0, minHeight: 52, paddingHorizontal: SPACING.lg - OUTLINE_WIDTH },
-  fieldAfterIcon: { paddingLeft: ROW_TEXT_INSET - SPACING.sm, paddingRight: SPACING.xs },
+  fieldAfterIcon: { paddingLeft: ROW_TEXT_INSET - SPACING.sm },
   icon: { position: 'absolute', left: SPACING.lg - OUTLINE_WIDTH, pointerEvents: 'none' },
 });

@@ -56,6 +56,7 @@ export function MinutesRow({
           <IconButton
             label={`Decrease ${label}`}
             icon={Minus}
+            isRepeatable
             size="small"
             background={null}
             disabled={minutes === range.min}
@@ -85,6 +86,7 @@ export function MinutesRow({
           <IconButton
             label={`Increase ${label}`}
             icon={Plus}
+            isRepeatable
             size="small"
             background={null}
             disabled={minutes === range.max}

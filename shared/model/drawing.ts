@@ -21,6 +21,8 @@ export const strokeSchema = v.object({
   /** Flat x, y pairs, as fractions of the canvas width and height. */
   points: v.custom<number[]>(isPointList),
   erase: v.boolean(),
+  /** The canvas width divided by its height when the stroke was drawn. */
+  aspectRatio: v.pipe(v.number(), v.gtValue(0)),
 });
 
 export type Stroke = v.InferOutput<typeof strokeSchema>;
@@ -30,8 +32,16 @@ export interface Drawing {
   /** Stays the same when the drawing moves to another session. */
   id: string;
   sessionId: string;
-  /** The canvas width divided by its height when the last stroke was added. */
+  /** The aspect ratio in which most of the drawing was made. */
   aspectRatio: number;
   /** Null until the strokes have been read from storage. */
   strokes: Stroke[] | null;
+}
+
+/** Earlier and undone versions of a session's strokes. In each stack the nearest version is last. */
+export interface DrawingHistory {
+  sessionId: string;
+  undoStack: Stroke[][];
+  redoStack: Stroke[][];
+  hasReportedLimit: boolean;
 }

@@ -3,6 +3,7 @@ import { loadPersistedStore, type Persistence } from '@/shared/storage/persisten
 import type { RootStore } from '@/shared/store/rootStore';
 import { createTransientStore, type TransientStore } from '@/shared/store/transientStore';
 
+import { createDoubleTapDetector, type DoubleTapDetector } from './doubleTapDetector';
 import { createToastQueue, type ToastQueue } from './toastQueue';
 
 /** The objects that exist once per launch, outside React. */
@@ -12,11 +13,19 @@ export interface Runtime {
   transientStore: TransientStore;
   persistence: Persistence;
   toastQueue: ToastQueue;
+  detectDoubleTap: DoubleTapDetector;
 }
 
 export async function loadRuntime(services: Services): Promise<Runtime> {
   const transientStore = createTransientStore();
   const toastQueue = createToastQueue(services.toastPresenter);
   const { rootStore, persistence } = await loadPersistedStore(services, transientStore, toastQueue);
-  return { services, rootStore, transientStore, persistence, toastQueue };
+  return {
+    services,
+    rootStore,
+    transientStore,
+    persistence,
+    toastQueue,
+    detectDoubleTap: createDoubleTapDetector(),
+  };
 }

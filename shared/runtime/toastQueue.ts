@@ -14,6 +14,10 @@ export interface Toast {
 
 export interface ToastQueue {
   showToast(toast: Toast): void;
+  /** Ends the visible toast early, unless it reports a failure or can undo a deletion. */
+  dismissNormalToast(): void;
+  /** Sets the height that toasts must clear. A visible toast moves up, but never down. */
+  setBottomOffset(offset: number): void;
 }
 
 function getRank({ priority = 'normal' }: Toast): number {
@@ -25,31 +29,39 @@ export function createToastQueue(presenter: ToastPresenter): ToastQueue {
   let visibleToast: Toast | undefined;
   let waitingToasts: Toast[] = [];
   let expiryTimeout: ReturnType<typeof setTimeout> | undefined;
+  let bottomOffset = 0;
 
   function showNextToast(): void {
     clearTimeout(expiryTimeout);
     visibleToast = undefined;
     const nextToast = waitingToasts.shift();
-    if (nextToast) presentToast(nextToast);
+    if (nextToast) startToast(nextToast);
     else presenter.dismissToast();
   }
 
   function presentToast(toast: Toast): void {
-    const { message, action, onExpire } = toast;
-    clearTimeout(expiryTimeout);
-    visibleToast = toast;
-    expiryTimeout = setTimeout(() => {
-      showNextToast();
-      onExpire?.();
-    }, TOAST_DURATION_MILLISECONDS);
-
+    const { message, action } = toast;
     function handleActionPress(): void {
       // A toast can still be pressed while it fades out.
       if (visibleToast !== toast) return;
       showNextToast();
       action?.onPress();
     }
-    presenter.showToast(message, action && { label: action.label, onPress: handleActionPress });
+    presenter.showToast({
+      message,
+      action: action && { label: action.label, onPress: handleActionPress },
+      bottomOffset,
+    });
+  }
+
+  function startToast(toast: Toast): void {
+    clearTimeout(expiryTimeout);
+    visibleToast = toast;
+    expiryTimeout = setTimeout(() => {
+      showNextToast();
+      toast.onExpire?.();
+    }, TOAST_DURATION_MILLISECONDS);
+    presentToast(toast);
   }
 
   return {
@@ -60,8 +72,18 @@ export function createToastQueue(presenter: ToastPresenter): ToastQueue {
           toast,
         ];
       } else {
-        presentToast(toast);
+        startToast(toast);
       }
+    },
+
+    dismissNormalToast() {
+      if (visibleToast && getRank(visibleToast) === PRIORITY_RANKS.normal) showNextToast();
+    },
+
+    setBottomOffset(offset) {
+      const hasIncreased = offset > bottomOffset;
+      bottomOffset = offset;
+      if (visibleToast && hasIncreased) presentToast(visibleToast);
     },
   };
 }

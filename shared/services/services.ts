@@ -45,12 +45,17 @@ export interface ToastAction {
   onPress: () => void;
 }
 
+export interface PresentedToast {
+  message: string;
+  action?: ToastAction;
+  /** The height of the controls at the bottom of the window that the toast must clear. */
+  bottomOffset: number;
+}
+
 export interface ToastPresenter {
   /** Replaces the visible toast. The toast stays until `dismissToast` or a press on its action. */
-  showToast(message: string, action?: ToastAction): void;
+  showToast(toast: PresentedToast): void;
   dismissToast(): void;
-  /** Sets the height of the controls at the bottom of the window that later toasts must clear. */
-  setBottomOffset(offset: number): void;
 }
 
 export interface Confirmation {

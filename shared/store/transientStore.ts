@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-/** Facts about the running process that more than one screen reads. None is persisted. */
+import type { DrawingHistory } from '@/shared/model/drawing';
+
+/** Facts about the running process that no single component owns. None is persisted. */
 export interface TransientState {
   isDialogOpen: boolean;
   /** The id of the text field that has keyboard focus. */
@@ -13,6 +15,8 @@ export interface TransientState {
   isStorageReadOnly: boolean;
   /** Set from the expiry of a timer until the interface has shown it. */
   unannouncedExpiry: 'foreground' | 'background' | null;
+  lastAddedTaskId: string | null;
+  drawingHistory: DrawingHistory | null;
 }
 
 export type TransientStore = StoreApi<TransientState>;
@@ -25,5 +29,7 @@ export function createTransientStore(): TransientStore {
     isTestAlertRequested: false,
     isStorageReadOnly: false,
     unannouncedExpiry: null,
+    lastAddedTaskId: null,
+    drawingHistory: null,
   }));
 }

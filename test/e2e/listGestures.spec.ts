@@ -15,6 +15,7 @@ import {
   getTitles,
   openApp,
   PHONE,
+  submitQuickAdd,
   TABLET_LANDSCAPE,
   test,
 } from './previewApp';
@@ -169,6 +170,14 @@ for (const [layout, viewport] of Object.entries({
         await dragRow(page, 'Task 11', getRow(page, 'Task 12'));
 
         await expect(getTitles(page, 'todo')).toContainText(['Task 12', 'Task 11', 'Task 13']);
+      });
+
+      test('adding a task scrolls it into view', async ({ page }) => {
+        await scrollToRow(page, 'Task 40');
+
+        await submitQuickAdd(page, 'Newest');
+
+        await expect(getRow(page, 'Newest')).toBeInViewport();
       });
 
       test('a History row drops at its index in a scrolled To-Do', async ({ page }) => {

@@ -45,6 +45,16 @@ test('a task survives a reload that comes before the debounced save', async ({ p
   await expect(getTitles(page, 'todo')).toHaveText(['write report']);
 });
 
+test('a double click on a checkbox completes one task', async ({ page }) => {
+  await openApp(page);
+  await submitQuickAdd(page, 'first');
+  await submitQuickAdd(page, 'second');
+
+  await page.getByLabel('Mark second done').dblclick();
+
+  await expect(getTitles(page, 'done')).toHaveText(['second']);
+});
+
 test('a shake opens the sheet with its field focused', async ({ page }) => {
   await openApp(page);
 

@@ -1,20 +1,15 @@
-import type { ToastAction, ToastPresenter } from '@/shared/services/services';
+import type { PresentedToast, ToastPresenter } from '@/shared/services/services';
 
 export class FakeToastPresenter implements ToastPresenter {
-  visibleToast?: { message: string; action?: ToastAction; bottomOffset: number };
+  visibleToast?: PresentedToast;
   readonly shownMessages: string[] = [];
-  private bottomOffset = 0;
 
-  showToast(message: string, action?: ToastAction) {
-    this.visibleToast = { message, action, bottomOffset: this.bottomOffset };
-    this.shownMessages.push(message);
+  showToast(toast: PresentedToast) {
+    this.visibleToast = toast;
+    this.shownMessages.push(toast.message);
   }
 
   dismissToast() {
     this.visibleToast = undefined;
-  }
-
-  setBottomOffset(offset: number) {
-    this.bottomOffset = offset;
   }
 }

@@ -81,6 +81,7 @@ export function buildStrokes(count: number): Stroke[] {
     width: 4,
     points: [0.25, index / 1000, 0.75, 0.5],
     erase: false,
+    aspectRatio: 2,
   }));
 }
 

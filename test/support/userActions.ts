@@ -7,20 +7,34 @@ import type { NotificationKind, NotificationResponse } from '@/shared/services/n
 import { advanceTime, device, runAndSettle } from './app';
 import { getButton, getTaskButton } from './queries';
 
+let pressCount = 0;
+
+/** Each press is far from the previous one, unless `isSamePoint` says otherwise. */
+function firePress(element: ReactTestInstance, isSamePoint = false) {
+  if (!isSamePoint) pressCount += 1;
+  fireEvent.press(element, { nativeEvent: { pageX: pressCount * 100, pageY: 0 } });
+}
+
 export async function pressElement(element: ReactTestInstance) {
-  await runAndSettle(() => fireEvent.press(element));
+  await runAndSettle(() => firePress(element));
 }
 
 export async function pressButton(name: string | RegExp) {
   await pressElement(getButton(name));
 }
 
+/** Presses `element` as the second tap of a double tap that began with the previous press. */
+export async function pressAsSecondTap(element: ReactTestInstance) {
+  await advanceTime({ milliseconds: 200 });
+  await runAndSettle(() => firePress(element, true));
+}
+
 /** Presses twice before React has rendered the result of the first press. */
 export async function doubleTapButton(name: string) {
   const button = getButton(name);
   await runAndSettle(() => {
-    fireEvent.press(button);
-    fireEvent.press(button);
+    firePress(button);
+    firePress(button, true);
   });
 }
 

@@ -15,8 +15,8 @@ export interface EditToolsProps extends PenProps {
 
 export function EditTools({ editor, pen, onChangePen }: EditToolsProps): ReactNode {
   const commands = [
-    { label: 'Undo stroke', icon: Undo, onPress: editor.undoEdit },
-    { label: 'Redo stroke', icon: Redo, onPress: editor.redoEdit },
+    { label: 'Undo stroke', icon: Undo, onPress: editor.undoEdit, isRepeatable: true },
+    { label: 'Redo stroke', icon: Redo, onPress: editor.redoEdit, isRepeatable: true },
     { label: 'Clear drawing', icon: Trash, onPress: editor.clearStrokes },
   ];
   return (

@@ -1,21 +1,20 @@
-import { useRef, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-
-import { MAX_STROKE_COUNT, type Stroke } from '@/shared/model/drawing';
+import { type DrawingHistory, MAX_STROKE_COUNT, type Stroke } from '@/shared/model/drawing';
 import { useRuntime } from '@/shared/runtime/runtimeContext';
 import { getDrawing } from '@/shared/store/selectors';
+import { useTransientSelector } from '@/shared/store/storeHooks';
+import type { TransientState } from '@/shared/store/transientStore';
 
 import { useDrawing } from './useDrawing';
 import { appendStroke, setStrokes } from '../store/drawingReducers';
 
-const NO_STROKES: Stroke[] = [];
 
-/** Earlier and undone versions of the strokes of `sessionId`. The nearest version is the last. */
-interface EditHistory {
-  sessionId: string;
-  undoStack: Stroke[][];
-  redoStack: Stroke[][];
-}
+const NO_STROKES: Stroke[] = [];
+const EMPTY_HISTORY: DrawingHistory = {
+  sessionId: '',
+  undoStack: [],
+  redoStack: [],
+  hasReportedLimit: false,
+};
 
 export interface DrawingEditor {
   /** Null while the strokes are being read from storage. */
@@ -27,74 +26,70 @@ export interface DrawingEditor {
   clearStrokes: (() => void) | undefined;
 }
 
+function getHistory({ drawingHistory }: TransientState, sessionId: string): DrawingHistory {
+  return drawingHistory?.sessionId === sessionId ? drawingHistory : EMPTY_HISTORY;
+}
+
 export function useDrawingEditor(sessionId: string): DrawingEditor {
-  const { rootStore, toastQueue, services } = useRuntime();
-  const { width, height } = useWindowDimensions();
+  const { rootStore, transientStore, toastQueue, services } = useRuntime();
   const drawing = useDrawing(sessionId);
-  const strokes = drawing ? drawing.strokes : NO_STROKES;
-  const limitToastSessionId = useRef<string>(undefined);
+  const history = useTransientSelector((state) => getHistory(state, sessionId));
 
-  const emptyHistory: EditHistory = { sessionId, undoStack: [], redoStack: [] };
-  const [history, setHistory] = useState(emptyHistory);
-  if (history.sessionId !== sessionId) setHistory(emptyHistory);
-  const { undoStack, redoStack } = history;
-
-  /** Reads the store, because two strokes can end between two renders. Returns the old strokes. */
-  function updateStrokes(getNewStrokes: (oldStrokes: Stroke[]) => Stroke[]): Stroke[] {
-    const oldStrokes = getDrawing(rootStore.getState(), sessionId)?.strokes ?? NO_STROKES;
-    rootStore.dispatch(setStrokes, {
-      sessionId,
-      strokes: getNewStrokes(oldStrokes),
-      // The canvas fills the window.
-      aspectRatio: width / height,
-      newDrawingId: services.idGenerator.generateId(),
-    });
-    return oldStrokes;
+  /** Reads the stores, because two edits can arrive between two renders. */
+  function readEditorState(): DrawingHistory & { strokes: Stroke[] } {
+    const strokes = getDrawing(rootStore.getState(), sessionId)?.strokes ?? NO_STROKES;
+    return { ...getHistory(transientStore.getState(), sessionId), strokes };
   }
 
-  function recordEdit(oldStrokes: Stroke[]): void {
-    setHistory((current) => ({
-      sessionId,
-      undoStack: [...current.undoStack, oldStrokes].slice(-MAX_STROKE_COUNT),
-      redoStack: [],
+  function updateHistory(changes: Partial<DrawingHistory>): void {
+    transientStore.setState((state) => ({
+      drawingHistory: { ...getHistory(state, sessionId), ...changes, sessionId },
     }));
   }
 
+  function storeStrokes(strokes: Stroke[]): void {
+    rootStore.dispatch(setStrokes, {
+      sessionId,
+      strokes,
+      newDrawingId: services.idGenerator.generateId(),
+    });
+  }
+
+  function applyEdit(newStrokes: Stroke[]): void {
+    const { strokes, undoStack } = readEditorState();
+    storeStrokes(newStrokes);
+    updateHistory({ undoStack: [...undoStack, strokes].slice(-MAX_STROKE_COUNT), redoStack: [] });
+  }
+
   function addStroke(stroke: Stroke): void {
-    const oldStrokes = updateStrokes((current) => appendStroke(current, stroke));
-    recordEdit(oldStrokes);
-    if (oldStrokes.length < MAX_STROKE_COUNT || limitToastSessionId.current === sessionId) return;
-    limitToastSessionId.current = sessionId;
+    const { strokes, hasReportedLimit } = readEditorState();
+    applyEdit(appendStroke(strokes, stroke));
+    if (strokes.length < MAX_STROKE_COUNT || hasReportedLimit) return;
+    updateHistory({ hasReportedLimit: true });
     toastQueue.showToast({
       message: `A drawing holds ${MAX_STROKE_COUNT} strokes. New ones now replace the oldest.`,
     });
   }
 
   function undoEdit(): void {
-    // Strokes from before the screen opened have no recorded versions, and are undone one by one.
-    const oldStrokes = updateStrokes((current) => undoStack.at(-1) ?? current.slice(0, -1));
-    setHistory({
-      sessionId,
-      undoStack: undoStack.slice(0, -1),
-      redoStack: [...redoStack, oldStrokes],
-    });
+    const { strokes, undoStack, redoStack } = readEditorState();
+    // Strokes from an earlier launch or session have no history, and are undone one at a time.
+    storeStrokes(undoStack.at(-1) ?? strokes.slice(0, -1));
+    updateHistory({ undoStack: undoStack.slice(0, -1), redoStack: [...redoStack, strokes] });
   }
 
   function redoEdit(): void {
-    const oldStrokes = updateStrokes((current) => redoStack.at(-1) ?? current);
-    setHistory({
-      sessionId,
-      undoStack: [...undoStack, oldStrokes],
-      redoStack: redoStack.slice(0, -1),
-    });
+    const { strokes, undoStack, redoStack } = readEditorState();
+    storeStrokes(redoStack.at(-1) ?? strokes);
+    updateHistory({ undoStack: [...undoStack, strokes], redoStack: redoStack.slice(0, -1) });
   }
 
-  const hasStrokes = strokes !== null && strokes.length > 0;
+  const hasStrokes = drawing !== undefined && drawing.strokes !== null;
   return {
-    strokes,
+    strokes: drawing ? drawing.strokes : NO_STROKES,
     addStroke,
-    undoEdit: hasStrokes || undoStack.length > 0 ? undoEdit : undefined,
-    redoEdit: redoStack.length > 0 ? redoEdit : undefined,
-    clearStrokes: hasStrokes ? () => recordEdit(updateStrokes(() => NO_STROKES)) : undefined,
+    undoEdit: hasStrokes || history.undoStack.length > 0 ? undoEdit : undefined,
+    redoEdit: history.redoStack.length > 0 ? redoEdit : undefined,
+    clearStrokes: hasStrokes ? () => applyEdit(NO_STROKES) : undefined,
   };
 }

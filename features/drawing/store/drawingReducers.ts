@@ -6,7 +6,6 @@ import { replaceItem } from '@/shared/utils/arrays';
 interface StrokesChange {
   sessionId: string;
   strokes: Stroke[];
-  aspectRatio: number;
   /** The id that the drawing gets if it has to be created. */
   newDrawingId: string;
 }
@@ -23,15 +22,28 @@ export function deleteDrawing(state: RootState, sessionId: string): RootState {
   };
 }
 
-/** Replaces the strokes of the current session. A drawing without strokes is not kept. */
+/** Returns the aspect ratio in which the most points were drawn. */
+function getDominantAspectRatio(strokes: Stroke[]): number {
+  const pointCounts = new Map<number, number>();
+  for (const { aspectRatio, points } of strokes) {
+    pointCounts.set(aspectRatio, (pointCounts.get(aspectRatio) ?? 0) + points.length);
+  }
+  const [aspectRatio] = [...pointCounts].reduce((most, entry) =>
+    entry[1] > most[1] ? entry : most,
+  );
+  return aspectRatio;
+}
+
+/** Replaces the strokes of the current session. A drawing without a pen stroke is not kept. */
 export function setStrokes(
   state: RootState,
-  { sessionId, strokes, aspectRatio, newDrawingId }: StrokesChange,
+  { sessionId, strokes, newDrawingId }: StrokesChange,
 ): RootState {
   const drawing = getDrawing(state, sessionId);
   if (sessionId !== state.currentSessionId || drawing?.strokes === null) return state;
-  if (strokes.length === 0) return deleteDrawing(state, sessionId);
+  if (strokes.every((stroke) => stroke.erase)) return deleteDrawing(state, sessionId);
 
+  const aspectRatio = getDominantAspectRatio(strokes);
   const newDrawing: Drawing = { id: drawing?.id ?? newDrawingId, sessionId, aspectRatio, strokes };
   return {
     ...state,

@@ -39,5 +39,5 @@ export function createStroke(samples: Point[], canvasSize: Size, style: StrokeSt
       normalizeCoordinate(y, canvasSize.height),
     );
   }
-  return { ...style, points };
+  return { ...style, points, aspectRatio: canvasSize.width / canvasSize.height };
 }

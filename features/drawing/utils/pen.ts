@@ -15,7 +15,7 @@ export interface Pen {
 
 export const DEFAULT_PEN: Pen = { color: 'blue', size: 'medium', isEraser: false };
 
-export type StrokeStyle = Omit<Stroke, 'points'>;
+export type StrokeStyle = Pick<Stroke, 'color' | 'width' | 'erase'>;
 
 export function getStrokeStyle({ color, size, isEraser }: Pen): StrokeStyle {
   return { color, width: PEN_WIDTHS[size] * (isEraser ? ERASER_WIDTH_FACTOR : 1), erase: isEraser };

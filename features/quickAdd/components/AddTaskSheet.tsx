@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { AppPressable } from '@/shared/components/AppPressable';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { MAX_WIDTH, RADIUS, SPACING } from '@/shared/constants/tokens';
 import { useCloseScreen } from '@/shared/hooks/useCloseScreen';
@@ -37,7 +38,13 @@ export function AddTaskSheet(): ReactNode {
       behavior="padding"
       style={[styles.backdrop, { backgroundColor: colors.backdrop }]}
     >
-      <Pressable accessible={false} onPress={closeScreen} style={StyleSheet.absoluteFill} />
+      <AppPressable
+        isRow
+        aria-hidden
+        accessible={false}
+        onPress={closeScreen}
+        style={StyleSheet.absoluteFill}
+      />
       <View
         testID="add-task-sheet"
         aria-modal

@@ -10,7 +10,7 @@ import { useWindowLayout } from '@/shared/hooks/useWindowLayout';
 import { QuickAddPreview } from './QuickAddPreview';
 import { parseQuickAdd } from '../utils/parseQuickAdd';
 
-const LONG_PLACEHOLDER_MIN_WIDTH = 310;
+const LONG_PLACEHOLDER_MIN_WIDTH = 320;
 
 interface QuickAddFieldProps {
   text: string;

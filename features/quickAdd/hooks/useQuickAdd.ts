@@ -17,7 +17,7 @@ interface QuickAddState {
 }
 
 export function useQuickAdd(): QuickAddState {
-  const { rootStore, toastQueue, services } = useRuntime();
+  const { rootStore, transientStore, toastQueue, services } = useRuntime();
   const requestSessionStart = useSessionStart();
   const [text, setText] = useState('');
 
@@ -35,6 +35,7 @@ export function useQuickAdd(): QuickAddState {
           title: command.title,
           now: new Date(),
         });
+        transientStore.setState({ lastAddedTaskId: newTaskId });
         setText('');
         return 'taskAdded';
       case 'timer': {

@@ -35,6 +35,7 @@ export function WeekChart({
         <IconButton
           label="Previous week"
           icon={ChevronLeft}
+          isRepeatable
           disabled={!hasEarlierFocusTime}
           onPress={() => onChangeWeeksAgo(weeksAgo + 1)}
         />
@@ -49,6 +50,7 @@ export function WeekChart({
         <IconButton
           label="Next week"
           icon={ChevronRight}
+          isRepeatable
           disabled={weeksAgo === 0}
           onPress={() => onChangeWeeksAgo(weeksAgo - 1)}
         />

@@ -8,6 +8,7 @@ import { DraggedTaskOverlay } from './DraggedTaskOverlay';
 import { TaskColumn } from './TaskColumn';
 import { useColumnDrag } from '../hooks/useColumnDrag';
 import { useListMetrics } from '../hooks/useListMetrics';
+import { useTaskAddedListener } from '../hooks/useTaskAddedListener';
 import { COLUMN_GAP, type ColumnGeometry } from '../utils/columnGeometry';
 import type { TaskListsProps } from '../utils/taskListProps';
 
@@ -23,7 +24,9 @@ export function ColumnTaskLists({ todoTasks, historyTasks }: TaskListsProps): Re
     rowCounts: { todo: todoTasks.length, done: historyTasks.length },
   };
   const drag = useColumnDrag(geometry, { todo: todoTasks, done: historyTasks });
-  const { gesture, draggedTask, overlayPosition } = drag;
+  const { gesture, draggedTask, overlayPosition, todoListRef } = drag;
+
+  useTaskAddedListener(() => todoListRef.current?.scrollToOffset({ offset: 0, animated: false }));
 
   return (
     <GestureDetector gesture={gesture}>

@@ -26,8 +26,7 @@ export function HomeHeader({
   isSearchOpen,
   onToggleSearch,
 }: HomeHeaderProps): ReactNode {
-  const { isCompactHeight, hasTwoColumns } = useWindowLayout();
-  const isOneRow = isCompactHeight && hasTwoColumns;
+  const isOneRow = useWindowLayout().isCompactHeight;
   return (
     <View style={[styles.header, isOneRow && styles.oneRowHeader]}>
       <View style={isOneRow ? styles.oneRowClock : styles.clock}>

@@ -1,6 +1,7 @@
-import { type ReactNode, use, useState } from 'react';
+import { type ReactNode, use, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import DraggableFlatList, { type RenderItemParams } from 'react-native-draggable-flatlist';
+import type { FlatList } from 'react-native-gesture-handler';
 
 import { SectionTitle } from '@/shared/components/SectionTitle';
 import { RADIUS } from '@/shared/constants/tokens';
@@ -11,23 +12,36 @@ import { StackedDragOverlay } from './StackedDragOverlay';
 import { SwipeableTaskRow } from './SwipeableTaskRow';
 import { TaskListContext } from './TaskListContext';
 import { useStackedDrag } from '../hooks/useStackedDrag';
+import { useTaskAddedListener } from '../hooks/useTaskAddedListener';
 import { createStackedItems, type StackedItem } from '../utils/stackedItems';
 import { COMMON_LIST_PROPS, type TaskListsProps } from '../utils/taskListProps';
 
 /** DraggableFlatList maps every key on each render, so it receives History a page at a time. */
 const HISTORY_PAGE_SIZE = 100;
 
+interface StackedTaskListsProps extends TaskListsProps {
+  isHistoryCollapsed: boolean;
+  onToggleHistory: () => void;
+}
+
 /** To-Do above a collapsible History, in one list, so that a row can be dragged between them. */
-export function StackedTaskLists({ todoTasks, historyTasks }: TaskListsProps): ReactNode {
+export function StackedTaskLists({
+  todoTasks,
+  historyTasks,
+  isHistoryCollapsed,
+  onToggleHistory,
+}: StackedTaskListsProps): ReactNode {
   const { isFiltered } = use(TaskListContext);
-  const [isCollapsed, setIsCollapsed] = useState(false);
+  const listRef = useRef<FlatList<StackedItem>>(null);
   const [historyLimit, setHistoryLimit] = useState(HISTORY_PAGE_SIZE);
-  const isExpanded = isFiltered || !isCollapsed;
+  const isExpanded = isFiltered || !isHistoryCollapsed;
   const items = createStackedItems(
     todoTasks,
     isExpanded ? historyTasks.slice(0, historyLimit) : null,
   );
   const { draggedTask, dragValues, listProps } = useStackedDrag(items);
+
+  useTaskAddedListener(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }));
 
   function loadNextPage(): void {
     if (isExpanded && historyLimit < historyTasks.length) {
@@ -44,7 +58,7 @@ export function StackedTaskLists({ todoTasks, historyTasks }: TaskListsProps): R
           <HistoryToggle
             taskCount={historyTasks.length}
             isExpanded={isExpanded}
-            onToggle={isFiltered ? undefined : () => setIsCollapsed(!isCollapsed)}
+            onToggle={isFiltered ? undefined : onToggleHistory}
           />
         );
       case 'task':
@@ -73,6 +87,7 @@ export function StackedTaskLists({ todoTasks, historyTasks }: TaskListsProps): R
       <DraggableFlatList
         {...COMMON_LIST_PROPS}
         {...listProps}
+        ref={listRef}
         testID="stacked-list"
         renderItem={renderItem}
         ListHeaderComponent={<SectionTitle title="To-Do" count={todoTasks.length} />}

@@ -25,21 +25,17 @@ export interface TaskItemProps {
 export function TaskItem({ task, onLongPress }: TaskItemProps): ReactNode {
   const colors = useColors();
   const { rowHeight } = useListMetrics();
-  const { isFiltered, detectDoubleTap } = use(TaskListContext);
+  const { isFiltered } = use(TaskListContext);
   const { completeTask, moveTaskToTodo, startTaskTimer } = useTaskActions();
   const accessibilityProps = useTaskAccessibilityActions(task, !isFiltered);
   const isDone = task.status === 'done';
 
-  function handleCheckboxPress(): void {
-    // The first tap moves the next row under the finger, and the second must not check that one.
-    if (detectDoubleTap()) return;
-    if (isDone) moveTaskToTodo(task.id);
-    else completeTask(task.id);
-  }
-
   return (
     <View style={[styles.item, { height: rowHeight, backgroundColor: colors.surface }]}>
-      <TaskCheckbox task={task} onPress={handleCheckboxPress} />
+      <TaskCheckbox
+        task={task}
+        onPress={() => (isDone ? moveTaskToTodo(task.id) : completeTask(task.id))}
+      />
       <AppPressable
         isRow
         accessibilityHint="Opens the task for editing"

@@ -6,12 +6,9 @@ interface TaskListContextValue {
   today: number;
   /** True while a search filters the lists. Rows cannot be reordered then. */
   isFiltered: boolean;
-  /** Records a checkbox press, and returns true if it is the second tap of a double tap. */
-  detectDoubleTap: () => boolean;
 }
 
 export const TaskListContext = createContext<TaskListContextValue>({
   today: 0,
   isFiltered: false,
-  detectDoubleTap: () => false,
 });

@@ -11,14 +11,14 @@ import { ColumnTaskLists } from './ColumnTaskLists';
 import { StackedTaskLists } from './StackedTaskLists';
 import { TaskListContext } from './TaskListContext';
 import { getHistoryTasks, getTodoTasks } from '../store/taskSelectors';
-import { createDoubleTapDetector } from '../utils/doubleTapDetector';
 import { prepareSearch, searchTasks } from '../utils/taskSearch';
 
 /** To-Do and History in the layout that fits the window. `searchQuery` is null outside a search. */
 export function TaskLists({ searchQuery }: { searchQuery: string | null }): ReactNode {
   const { hasTwoColumns } = useWindowLayout();
   const today = useToday();
-  const [detectDoubleTap] = useState(createDoubleTapDetector);
+  // It is kept here so that it survives a rotation through the two-column layout.
+  const [isHistoryCollapsed, setIsHistoryCollapsed] = useState(false);
   const allTodoTasks = useRootSelector(getTodoTasks);
   const allHistoryTasks = useRootSelector(getHistoryTasks);
 
@@ -29,13 +29,9 @@ export function TaskLists({ searchQuery }: { searchQuery: string | null }): Reac
 
   const query = searchQuery?.trim() ?? '';
   const isFiltered = query !== '';
-  const contextValue = useMemo(
-    () => ({ today, isFiltered, detectDoubleTap }),
-    [today, isFiltered, detectDoubleTap],
-  );
+  const contextValue = useMemo(() => ({ today, isFiltered }), [today, isFiltered]);
   const todoTasks = searchTasks(allTodoTasks, query);
   const historyTasks = searchTasks(allHistoryTasks, query);
-  const Lists = hasTwoColumns ? ColumnTaskLists : StackedTaskLists;
 
   return (
     <View style={styles.container}>
@@ -47,7 +43,16 @@ export function TaskLists({ searchQuery }: { searchQuery: string | null }): Reac
         />
       ) : (
         <TaskListContext value={contextValue}>
-          <Lists todoTasks={todoTasks} historyTasks={historyTasks} />
+          {hasTwoColumns ? (
+            <ColumnTaskLists todoTasks={todoTasks} historyTasks={historyTasks} />
+          ) : (
+            <StackedTaskLists
+              todoTasks={todoTasks}
+              historyTasks={historyTasks}
+              isHistoryCollapsed={isHistoryCollapsed}
+              onToggleHistory={() => setIsHistoryCollapsed(!isHistoryCollapsed)}
+            />
+          )}
         </TaskListContext>
       )}
     </View>

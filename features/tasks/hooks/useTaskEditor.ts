@@ -5,7 +5,7 @@ import { useCloseScreen } from '@/shared/hooks/useCloseScreen';
 import { useConfirmation } from '@/shared/hooks/useConfirmation';
 import { useDiscardConfirmation } from '@/shared/hooks/useDiscardConfirmation';
 import type { Task } from '@/shared/model/task';
-import { useRootStore } from '@/shared/store/storeHooks';
+import { useRuntime } from '@/shared/runtime/runtimeContext';
 
 import { useTaskActions } from './useTaskActions';
 import { updateTaskFields } from '../store/taskReducers';
@@ -28,7 +28,7 @@ interface TaskEditorState {
 }
 
 export function useTaskEditor(task: Task): TaskEditorState {
-  const rootStore = useRootStore();
+  const { rootStore, toastQueue } = useRuntime();
   const closeScreen = useCloseScreen();
   const requestConfirmation = useConfirmation();
   const { startTaskTimer, deleteTaskWithUndo } = useTaskActions();
@@ -41,8 +41,10 @@ export function useTaskEditor(task: Task): TaskEditorState {
   /** Returns false, with nothing saved, if any field is invalid. */
   function saveForm(): boolean {
     setHasSubmitted(true);
-    // The keyboard may be covering the field whose error appears.
     Keyboard.dismiss();
+    // The field that shows the error may be scrolled out of view.
+    const error = errors.title ?? errors.note ?? errors.minutes;
+    if (error) toastQueue.showToast({ message: `Not saved. ${error}.` });
     if (!fields) return false;
     if (hasChanges) {
       rootStore.dispatch(updateTaskFields, { taskId: task.id, fields, now: new Date() });

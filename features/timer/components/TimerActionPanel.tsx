@@ -1,13 +1,14 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { MOTION_MILLISECONDS } from '@/shared/constants/tokens';
 import { isActiveSession, type Session } from '@/shared/model/session';
 import type { Task } from '@/shared/model/task';
 
 import { CompletionBanner } from './CompletionBanner';
 import { TimerControls } from './TimerControls';
 import { useTimerActions } from '../hooks/useTimerActions';
+
+const BANNER_INPUT_DELAY_MILLISECONDS = 600;
 
 export interface TimerActionPanelProps {
   session: Session;
@@ -26,13 +27,18 @@ export function TimerActionPanel({
   const { closeTimer } = useTimerActions(session);
   const isActive = isActiveSession(session);
 
-  // The controls and the banner replace each other under the user's finger. Input is blocked for a
-  // moment after that, so that a tap meant for one cannot press a button of the other.
-  const [settledIsActive, setSettledIsActive] = useState(isActive);
+  // The banner appears at a moment that the user does not choose. It takes no input at first, so
+  // that a tap meant for a control or a drawing tool cannot press one of its buttons.
+  const [readyBannerSessionId, setReadyBannerSessionId] = useState(isActive ? null : session.id);
+  const isBlocked = !isActive && readyBannerSessionId !== session.id;
   useEffect(() => {
-    const timeout = setTimeout(() => setSettledIsActive(isActive), MOTION_MILLISECONDS.long);
+    if (!isBlocked) return;
+    const timeout = setTimeout(
+      () => setReadyBannerSessionId(session.id),
+      BANNER_INPUT_DELAY_MILLISECONDS,
+    );
     return () => clearTimeout(timeout);
-  }, [isActive]);
+  }, [isBlocked, session.id]);
 
   function handleDone(): void {
     closeTimer();
@@ -40,7 +46,7 @@ export function TimerActionPanel({
   }
 
   return (
-    <View style={isActive === settledIsActive ? styles.panel : styles.blockedPanel}>
+    <View style={isBlocked ? styles.blockedPanel : styles.panel}>
       {isActive ? (
         <TimerControls session={session} onDone={handleDone} />
       ) : (

@@ -15,6 +15,7 @@ interface TimerControlButtonProps {
   onPress: () => void;
   /** Makes this the large, filled button. */
   primaryColor?: ColorName;
+  isRepeatable?: boolean;
 }
 
 export function TimerControlButton({
@@ -22,11 +23,17 @@ export function TimerControlButton({
   icon,
   onPress,
   primaryColor,
+  isRepeatable,
 }: TimerControlButtonProps): ReactNode {
   const backgroundColor = useColors()[primaryColor ?? 'surface'];
   const isPrimary = primaryColor !== undefined;
   return (
-    <AppPressable aria-label={label} onPress={onPress} style={styles.button}>
+    <AppPressable
+      aria-label={label}
+      onPress={onPress}
+      isRepeatable={isRepeatable}
+      style={styles.button}
+    >
       <View style={[styles.circle, isPrimary && styles.primaryCircle, { backgroundColor }]}>
         <Icon
           icon={icon}

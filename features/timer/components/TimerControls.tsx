@@ -24,7 +24,7 @@ export function TimerControls({ session, onDone }: TimerControlsProps): ReactNod
   return (
     <View style={styles.controls}>
       <TimerControlButton label="Stop" icon={Square} onPress={stopTimer} />
-      <TimerControlButton label="+1 min" icon={Plus} onPress={addMinute} />
+      <TimerControlButton label="+1 min" icon={Plus} onPress={addMinute} isRepeatable />
       <TimerControlButton
         label={isRunning ? 'Pause' : 'Resume'}
         icon={isRunning ? Pause : Play}

@@ -1,6 +1,6 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ListPlus from 'lucide-react-native/icons/list-plus';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Clock } from '@/shared/components/Clock';
@@ -9,10 +9,14 @@ import { Screen } from '@/shared/components/Screen';
 import { SPACING } from '@/shared/constants/tokens';
 import { useCloseScreen } from '@/shared/hooks/useCloseScreen';
 import { useWindowLayout } from '@/shared/hooks/useWindowLayout';
+import { useRuntime } from '@/shared/runtime/runtimeContext';
 import { openScreen } from '@/shared/utils/navigation';
 
 import { TimerActionPanel, type TimerActionPanelProps } from './TimerActionPanel';
 import { TimerDial } from './TimerDial';
+
+/** From this height, the banner's space is reserved, so that the ring stays still at expiry. */
+const RESERVED_BANNER_MIN_WINDOW_HEIGHT = 740;
 
 interface TimerScreenProps extends TimerActionPanelProps {
   canvas: ReactNode;
@@ -20,8 +24,14 @@ interface TimerScreenProps extends TimerActionPanelProps {
 }
 
 export function TimerScreen({ canvas, toolbar, ...panelProps }: TimerScreenProps): ReactNode {
-  const { isLandscape, isCompactHeight } = useWindowLayout();
+  const { toastQueue } = useRuntime();
+  const { height, isLandscape, isCompactHeight } = useWindowLayout();
   const closeScreen = useCloseScreen();
+  const hasRoomForBanner = !isLandscape && height >= RESERVED_BANNER_MIN_WINDOW_HEIGHT;
+
+  // A toast about the previous screen would cover the tools or the banner.
+  useEffect(() => toastQueue.dismissNormalToast(), [toastQueue]);
+
   return (
     <Screen testID="timer-screen" background={canvas}>
       <View style={styles.header}>
@@ -36,8 +46,14 @@ export function TimerScreen({ canvas, toolbar, ...panelProps }: TimerScreenProps
       </View>
       <View style={[styles.body, isCompactHeight && styles.horizontalBody]}>
         <TimerDial session={panelProps.session} task={panelProps.task} />
-        {!isLandscape && toolbar}
-        <View style={[styles.actions, isCompactHeight && styles.sideActions]}>
+        <View
+          style={[
+            styles.actions,
+            isCompactHeight && styles.sideActions,
+            hasRoomForBanner && styles.bannerSizedActions,
+          ]}
+        >
+          {!isLandscape && toolbar}
           <TimerActionPanel {...panelProps} />
         </View>
       </View>
@@ -66,6 +82,7 @@ const styles = StyleSheet.create({
   },
   body: { flex: 1, gap: SPACING.md, paddingTop: SPACING.sm, pointerEvents: 'box-none' },
   horizontalBody: { flexDirection: 'row', alignItems: 'center' },
-  actions: { pointerEvents: 'box-none' },
+  actions: { gap: SPACING.md, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  bannerSizedActions: { minHeight: 264 },
   sideActions: { flex: 1, minWidth: 288 },
 });

@@ -13,5 +13,5 @@ export const EXPIRY_MESSAGES: Record<SessionKind, string> = {
 };
 
 export function getSessionTitle(session: Session, task: Task): string {
-  return session.kind === 'break' ? 'Break' : task.title;
+  return session.kind === 'break' ? `Break from ${task.title}` : task.title;
 }

@@ -10,7 +10,7 @@ import { deviceLocale } from './locale';
 import { deviceMotionSensor } from './motionSensor';
 import { createDeviceNotifier } from './notifier';
 import { createDevicePlayer } from './player';
-import { createDeviceToastPresenter } from './toastPresenter';
+import { deviceToastPresenter } from './toastPresenter';
 import { deviceWakeLock } from './wakeLock';
 
 export function createDeviceServices(): Services {
@@ -25,7 +25,7 @@ export function createDeviceServices(): Services {
     notifier: createDeviceNotifier(),
     player: createDevicePlayer(),
     storage: AsyncStorage,
-    toastPresenter: createDeviceToastPresenter(),
+    toastPresenter: deviceToastPresenter,
     wakeLock: deviceWakeLock,
   };
 }

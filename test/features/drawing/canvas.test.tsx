@@ -34,7 +34,13 @@ describe('a stroke', () => {
     await drawLine([100, 200], [133, 401]);
 
     expect(await readSavedStrokes()).toEqual([
-      { color: 'blue', width: 4, erase: false, points: [0.25, 0.25, 0.3325, 0.5013] },
+      {
+        color: 'blue',
+        width: 4,
+        erase: false,
+        aspectRatio: 0.5,
+        points: [0.25, 0.25, 0.3325, 0.5013],
+      },
     ]);
   });
 
@@ -111,6 +117,14 @@ describe('rotation', () => {
       d: 'M200 100l0.01 0L600 200',
       strokeWidth: 4,
     });
+  });
+
+  test('leaves the drawing in the aspect ratio in which most of it was made', async () => {
+    await setWindowSize(PHONE_LANDSCAPE);
+
+    await drawLine([50, 50], [50, 50]);
+
+    expect((await readSavedState()).drawings).toMatchObject([{ aspectRatio: 0.5 }]);
   });
 
   test('and back restores the shape', async () => {

@@ -58,6 +58,27 @@ test('Undo restores a drawing after Clear was saved', async () => {
   expect((await readSavedState()).drawings).toMatchObject([{ strokes: buildStrokes(2) }]);
 });
 
+test('Undo restores a cleared drawing after Timer was left and reopened', async () => {
+  await openTimerWithStrokes(2);
+  await pressButton('Clear drawing');
+  await pressButton('Go back');
+  await pressButton('Open timer');
+
+  await pressButton('Undo stroke');
+
+  expect(getStrokePaths()).toHaveLength(2);
+});
+
+test('erasing a blank canvas keeps no drawing', async () => {
+  await openTimerWithStrokes(1);
+  await pressButton('Clear drawing');
+  await pressButton('Eraser');
+
+  await drawLine();
+
+  expect((await readSavedState()).drawings).toEqual([]);
+});
+
 test.each([
   ['leaving the screen', () => pressButton('Go back')],
   ['a relaunch', relaunchApp],

@@ -103,8 +103,8 @@ test('a stroke is stored with at most 2,000 points', () => {
 
 test('a thumbnail is centered on the pen strokes and ignores eraser strokes', () => {
   const strokes = [
-    { ...STYLE, points: [0.5, 0.25, 0.75, 0.25] },
-    { ...STYLE, erase: true, points: [0, 0, 1, 1] },
+    { ...STYLE, aspectRatio: 2, points: [0.5, 0.25, 0.75, 0.25] },
+    { ...STYLE, aspectRatio: 2, erase: true, points: [0, 0, 1, 1] },
   ];
 
   expect(createCroppedViewport(strokes, 2, { width: 100, height: 100 })).toMatchObject({

@@ -82,6 +82,18 @@ describe('Undo', () => {
     expect(getToastMessage()).toBe('Minutes must be 1–999');
   });
 
+  test('moves above the controls when Timer opens', async () => {
+    await launchApp({ tasks: buildTodoTasks('A', 'B') });
+    await swipeRow('A');
+
+    await pressButton('Start timer for B');
+
+    expect(device.toastPresenter.visibleToast).toMatchObject({
+      message: 'Task deleted',
+      bottomOffset: 120,
+    });
+  });
+
   test('restores sessions and unread drawings after the deletion was saved', async () => {
     const records = buildTaskWithDrawing('A');
     await launchApp(records);

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { launchApp, readSavedState, runAndSettle } from '@/test/support/app';
-import { getCountdown, getDialogTitles, getTitles } from '@/test/support/queries';
+import { getCountdown, getDialogTitles, getTitles, getToastMessage } from '@/test/support/queries';
 import { buildTodoTasks } from '@/test/support/stateFactories';
 import {
   cancelDialog,
@@ -39,6 +39,14 @@ describe('Save', () => {
     await pressButton('Save');
 
     expect(getTitles('todo')).toEqual(['write']);
+  });
+
+  test('repeats an error in a toast, because its field may be out of view', async () => {
+    await typeText('Title', '');
+
+    await pressButton('Save');
+
+    expect(getToastMessage()).toBe('Not saved. Enter a title.');
   });
 
   test.each([

@@ -12,6 +12,7 @@ import { getCountdown, getDialogTitles, getRow, getTitles } from '@/test/support
 import { buildDoneTask, buildTask, buildTodoTasks } from '@/test/support/stateFactories';
 import {
   doubleTapButton,
+  pressAsSecondTap,
   pressButton,
   pressCheckbox,
   pressUndo,
@@ -144,8 +145,7 @@ describe('the checkbox', () => {
     await launchApp({ tasks: buildTodoTasks('A', 'B') });
 
     await pressCheckbox('Mark A done');
-    await advanceTime({ milliseconds: 150 });
-    await pressCheckbox('Mark B done');
+    await pressAsSecondTap(screen.getByRole('checkbox', { name: 'Mark B done' }));
 
     expect(getTitles('todo')).toEqual(['B']);
   });

@@ -30,7 +30,7 @@ test('lasts as long as the setting says', async () => {
 test('has its own title and ring color', async () => {
   await startBreak();
 
-  expect(screen.getByText('Break')).toBeOnTheScreen();
+  expect(screen.getByText('Break from tea')).toBeOnTheScreen();
   expect(screen.getByTestId('progress-arc').props.stroke.payload).toBe(
     processColor(THEME_COLORS.light.breakAccent),
   );
@@ -80,7 +80,7 @@ test('continues when its task is checked on Home', async () => {
 
   await pressCheckbox('Mark tea done');
 
-  expect(getButton('Open timer')).toHaveTextContent('05:00Break');
+  expect(getButton('Open timer')).toHaveTextContent('05:00Break from tea');
 });
 
 describe('the reminder of the session before it', () => {

@@ -21,6 +21,7 @@ import {
   confirmDialog,
   doubleTapButton,
   finishTimer,
+  pressAsSecondTap,
   pressButton,
   submitQuickAdd,
 } from '@/test/support/userActions';
@@ -66,9 +67,8 @@ describe('the completion banner', () => {
 
   test('does not pass a second tap to the control that replaces it', async () => {
     await pressButton('+5 min');
-    await advanceTime({ milliseconds: 150 });
 
-    await pressButton('Done');
+    await pressAsSecondTap(getButton('Done'));
 
     expect(getCountdown()).toBe('05:00');
   });
@@ -133,6 +133,14 @@ describe('expiry on another screen', () => {
     expect(screen.getByTestId('settings-screen')).toBeOnTheScreen();
   });
 
+  test('has a toast that does not follow onto the banner', async () => {
+    await pressButton('Go back');
+
+    await pressButton('Open timer');
+
+    expect(getToastMessage()).toBeUndefined();
+  });
+
   test('leaves a "Time’s up" bar on Home that opens the banner', async () => {
     await pressButton('Go back');
     expect(getButton('Open timer')).toHaveTextContent(/^Time’s up/);
@@ -141,6 +149,16 @@ describe('expiry on another screen', () => {
 
     expect(screen.getByTestId('completion-banner')).toBeOnTheScreen();
   });
+});
+
+test('a tap just after the banner has appeared presses none of its buttons', async () => {
+  await submitQuickAdd(':1 tea');
+  await advanceTime({ minutes: 1 });
+  await advanceTime({ milliseconds: 500 });
+
+  await pressButton('Mark done');
+
+  expect(screen.getByTestId('completion-banner')).toBeOnTheScreen();
 });
 
 test('confirming Stop after the timer has expired credits nothing more', async () => {

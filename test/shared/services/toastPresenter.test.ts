@@ -8,7 +8,7 @@ import {
 } from 'react-native';
 import { Snackbar } from 'react-native-snackbar';
 
-import { createDeviceToastPresenter } from '@/shared/services/device/toastPresenter';
+import { deviceToastPresenter } from '@/shared/services/device/toastPresenter';
 
 jest.mock('react-native-snackbar', () => ({
   Snackbar: { LENGTH_INDEFINITE: -2, show: jest.fn(), dismiss: jest.fn() },
@@ -17,7 +17,11 @@ jest.mock('react-native-snackbar', () => ({
 beforeEach(() => jest.clearAllMocks());
 
 test('shows a message with its action until it is dismissed', () => {
-  createDeviceToastPresenter().showToast('Task deleted', { label: 'Undo', onPress: noop });
+  deviceToastPresenter.showToast({
+    message: 'Task deleted',
+    action: { label: 'Undo', onPress: noop },
+    bottomOffset: 0,
+  });
 
   expect(Snackbar.show).toHaveBeenCalledWith({
     text: 'Task deleted',
@@ -36,23 +40,21 @@ test.each([
 ])('clears %s', (_description, focusedInput, marginBottom) => {
   jest.spyOn(Keyboard, 'metrics').mockReturnValue({ height: 300.4 } as KeyboardMetrics);
   TextInput.State.currentlyFocusedInput = jest.fn().mockReturnValue(focusedInput);
-  const presenter = createDeviceToastPresenter();
-  presenter.setBottomOffset(120);
 
-  presenter.showToast('Minutes must be 1–999');
+  deviceToastPresenter.showToast({ message: 'Minutes must be 1–999', bottomOffset: 120 });
 
   expect(Snackbar.show).toHaveBeenCalledWith(expect.objectContaining({ marginBottom }));
 });
 
 test('announces the message to VoiceOver only', () => {
-  createDeviceToastPresenter().showToast('Task deleted');
+  deviceToastPresenter.showToast({ message: 'Task deleted', bottomOffset: 0 });
 
   const { calls } = jest.mocked(AccessibilityInfo.announceForAccessibility).mock;
   expect(calls).toEqual(Platform.OS === 'ios' ? [['Task deleted']] : []);
 });
 
 test('dismisses the snackbar', () => {
-  createDeviceToastPresenter().dismissToast();
+  deviceToastPresenter.dismissToast();
 
   expect(Snackbar.dismiss).toHaveBeenCalledWith();
 });
