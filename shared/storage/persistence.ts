@@ -1,4 +1,4 @@
-import { attemptAsync, debounce, Mutex } from 'es-toolkit';
+import { attemptAsync, Mutex } from 'es-toolkit';
 
 import type { Drawing, Stroke } from '@/shared/model/drawing';
 import { createEmptyState, type RootState } from '@/shared/model/rootState';
@@ -8,10 +8,9 @@ import type { Services, Unsubscribe } from '@/shared/services/services';
 import { createRootStore, type RootStore } from '@/shared/store/rootStore';
 import type { TransientStore } from '@/shared/store/transientStore';
 
+import { scheduleSaves } from './autosave';
 import { createStateRepository } from './stateRepository';
 
-const SAVE_DEBOUNCE_MILLISECONDS = 300;
-const MAX_SAVE_DELAY_MILLISECONDS = 2000;
 const READ_FAILURE_TOAST: Toast = { message: 'Saved data could not be read', priority: 'failure' };
 const WRITE_FAILURE_TOAST: Toast = {
   message: 'Changes are not saved yet. Check that the device has free space.',
@@ -57,6 +56,7 @@ export async function loadPersistedStore(
   transientStore.setState({ isStorageReadOnly: loadResult === null });
 
   const repositoryMutex = new Mutex();
+  // After a read failure the first save must run, because it writes the backup.
   let savedState = hasReadFailure ? null : rootStore.getState();
   let hasReportedWriteFailure = false;
 
@@ -87,38 +87,8 @@ export async function loadPersistedStore(
   }
 
   function startAutosave(): Unsubscribe {
-    // The debounce option `maxWait` reads the wall clock, and stalls when the clock is set back.
-    let maxDelayTimeout: ReturnType<typeof setTimeout> | undefined;
-    const saveAfterDebounce = debounce(saveNow, SAVE_DEBOUNCE_MILLISECONDS);
-
-    function cancelTimeouts(): void {
-      saveAfterDebounce.cancel();
-      clearTimeout(maxDelayTimeout);
-      maxDelayTimeout = undefined;
-    }
-
-    function saveNow(): void {
-      cancelTimeouts();
-      void runExclusively(saveChanges);
-    }
-
-    function scheduleSave(): void {
-      // Timeouts may never run in an app that is not active.
-      if (services.appLifecycle.getStatus() !== 'active') return saveNow();
-      saveAfterDebounce();
-      maxDelayTimeout ??= setTimeout(saveNow, MAX_SAVE_DELAY_MILLISECONDS);
-    }
-
     if (hasReadFailure) toastQueue.showToast(READ_FAILURE_TOAST);
-    // This writes the backup of invalid data, and any change made since loading.
-    saveNow();
-    const unsubscribeFromStore = rootStore.subscribe(scheduleSave);
-    const unsubscribeFromLifecycle = services.appLifecycle.subscribe(scheduleSave);
-    return () => {
-      unsubscribeFromStore();
-      unsubscribeFromLifecycle();
-      cancelTimeouts();
-    };
+    return scheduleSaves(rootStore, services.appLifecycle, () => void runExclusively(saveChanges));
   }
 
   return {

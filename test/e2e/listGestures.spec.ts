@@ -130,14 +130,17 @@ for (const [layout, viewport] of Object.entries({
       });
 
       for (const [movement, offset] of Object.entries({
-        scroll: { x: 0, y: 70 },
-        swipe: { x: -70, y: 0 },
+        scroll: { x: 0, y: 150 },
+        swipe: { x: -120, y: 0 },
       })) {
         test(`a ${movement} that pauses does not become a drag`, async ({ page }) => {
+          // The page's clock is paused so that a slow machine cannot turn the press into a long one.
+          await page.clock.pauseAt(Date.now() + 60_000);
           const start = await pressRow(page, 'A');
+          await page.clock.runFor(100);
 
-          await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 3 });
-          await page.waitForTimeout(600);
+          await page.mouse.move(start.x + offset.x, start.y + offset.y, { steps: 10 });
+          await page.clock.runFor(600);
 
           await expect(page.getByTestId('dragged-row')).toBeHidden();
         });
@@ -160,6 +163,15 @@ for (const [layout, viewport] of Object.entries({
         await dropRow(page);
 
         await expect(getTitles(page, 'todo').first()).toHaveText('Task 60');
+      });
+
+      test('lifting and releasing a row in a scrolled list moves nothing', async ({ page }) => {
+        await scrollToRow(page, 'Task 14');
+        const start = await liftRow(page, 'Task 11');
+
+        await dropRow(page);
+
+        expect(await getCenter(getRow(page, 'Task 11'))).toEqual(start);
       });
 
       test('a drop that changed nothing does not affect the next drag', async ({ page }) => {

@@ -4,11 +4,8 @@ import { Platform } from 'react-native';
 import type { RootState } from '@/shared/model/rootState';
 import type { LocalNotification, Notifier } from '@/shared/services/notifier';
 
-import {
-  getExpectedNotifications,
-  getStatusNotification,
-  isNotificationStale,
-} from '../store/expectedNotifications';
+import { getExpectedNotifications, getStatusNotification } from '../store/expectedNotifications';
+import { isNotificationStale } from '../store/notificationRelevance';
 
 /** A status posted closer to the end than this could arrive after the end alert and replace it. */
 const STATUS_CUTOFF_MILLISECONDS = 2000;

@@ -10,7 +10,7 @@ import type { NotificationKind, NotificationResponse } from '@/shared/services/n
 import { getActiveSession, getSession, getTask } from '@/shared/store/selectors';
 import { openScreen, openTimer } from '@/shared/utils/navigation';
 
-import { isAwaitingCompletion } from '../store/expectedNotifications';
+import { isAwaitingCompletion } from '../store/notificationRelevance';
 
 /** Handles taps on notifications and their buttons, including the one that launched the app. */
 export function useNotificationResponses(onCompleteTask: (taskId: string) => void): void {

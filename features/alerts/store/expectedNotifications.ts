@@ -1,8 +1,7 @@
 import { EXPIRY_MESSAGES, getSessionTitle } from '@/features/timer/utils/sessionAppearance';
 import type { RootState } from '@/shared/model/rootState';
-import type { Session } from '@/shared/model/session';
 import type { LocalNotification } from '@/shared/services/notifier';
-import { getActiveSession, getCurrentTask, getSession, getTask } from '@/shared/store/selectors';
+import { getActiveSession, getCurrentTask, getTask } from '@/shared/store/selectors';
 import { formatDuration, formatTimeOfDay } from '@/shared/utils/timeFormat';
 
 import { getPendingReminders, type Reminder } from './reminders';
@@ -91,28 +90,4 @@ export function getTestNotification(state: RootState, now: Date): LocalNotificat
     soundId: state.settings.soundId,
     sessionId: null,
   };
-}
-
-/** True if `session` finished and its task has not been completed, deleted or timed again since. */
-export function isAwaitingCompletion(state: RootState, session: Session): boolean {
-  const latestSession = state.sessions.findLast(
-    ({ taskId, kind }) => taskId === session.taskId && kind === 'focus',
-  );
-  return (
-    session.state === 'finished' &&
-    session === latestSession &&
-    getTask(state, session.taskId)?.status === 'todo'
-  );
-}
-
-/** True if a delivered notification no longer describes `state`. */
-export function isNotificationStale(state: RootState, notification: LocalNotification): boolean {
-  if (notification.sessionId === null) return false;
-  const session = getSession(state, notification.sessionId);
-  if (!session) return true;
-  // A session stays "running" past its end for as long as the app is in the background.
-  if (session.state === 'running') return false;
-  if (notification.kind === 'status') return true;
-  if (notification.kind === 'reminder') return !isAwaitingCompletion(state, session);
-  return session.id !== state.currentSessionId;
 }

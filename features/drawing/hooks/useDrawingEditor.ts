@@ -7,7 +7,6 @@ import type { TransientState } from '@/shared/store/transientStore';
 import { useDrawing } from './useDrawing';
 import { appendStroke, setStrokes } from '../store/drawingReducers';
 
-
 const NO_STROKES: Stroke[] = [];
 const EMPTY_HISTORY: DrawingHistory = {
   sessionId: '',

@@ -41,7 +41,11 @@ export function StackedTaskLists({
   );
   const { draggedTask, dragValues, listProps } = useStackedDrag(items);
 
-  useTaskAddedListener(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }));
+  function scrollToOffset(offset: number): void {
+    listRef.current?.scrollToOffset({ offset, animated: false });
+  }
+
+  useTaskAddedListener(() => scrollToOffset(0));
 
   function loadNextPage(): void {
     if (isExpanded && historyLimit < historyTasks.length) {
@@ -100,6 +104,7 @@ export function StackedTaskLists({
           task={draggedTask}
           dragValues={dragValues}
           itemCount={listProps.data.length}
+          onAutoscroll={scrollToOffset}
         />
       )}
     </View>

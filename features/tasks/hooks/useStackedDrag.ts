@@ -6,12 +6,15 @@ import type { Task } from '@/shared/model/task';
 import { useServices } from '@/shared/runtime/runtimeContext';
 
 import { useTaskActions } from './useTaskActions';
-import type { ListDragValues } from '../components/StackedDragOverlay';
+import { UNREACHABLE_DISTANCE } from '../utils/gestureConstants';
 import { getStackedDropTarget, type StackedItem } from '../utils/stackedItems';
 
-/** Farther than a finger can move, so that the list's pan never takes a scroll or a swipe. */
-const IDLE_ACTIVATION_DISTANCE = 10_000;
 const SPRING_CONFIG = { mass: 1, stiffness: 900, damping: 60, energyThreshold: 0.001 };
+
+/** The shared values that DraggableFlatList passes to `onAnimValInit`. */
+export type ListDragValues = Parameters<
+  NonNullable<DraggableFlatListProps<unknown>['onAnimValInit']>
+>[0];
 
 interface StackedDrag {
   draggedTask: Task | undefined;
@@ -76,10 +79,11 @@ export function useStackedDrag(items: StackedItem[]): StackedDrag {
       // The list clears a row's drag translation only when that row's layout changes, which a drop
       // in History does not do. New keys after each drop mount the rows without a translation.
       keyExtractor: (item) => `${item.key}/${dropCount}`,
-      activationDistance: drag ? 1 : IDLE_ACTIVATION_DISTANCE,
+      // Until a row is lifted, the list's pan must not take a scroll or a swipe.
+      activationDistance: drag ? 1 : UNREACHABLE_DISTANCE,
       animationConfig: SPRING_CONFIG,
-      autoscrollThreshold: 48,
-      autoscrollSpeed: 280,
+      // This turns off the list's own autoscroll, which jumps when a scrolled list lifts a row.
+      autoscrollThreshold: -1,
       onAnimValInit: setDragValues,
       onDragBegin: handleDragBegin,
       onDragEnd: handleDragEnd,

@@ -4,17 +4,23 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import type { Point } from '@/shared/utils/geometry';
 
+import { getAutoscrollOffset } from './autoscroll';
 import {
   type ColumnGeometry,
   findRowAtPoint,
-  getAutoscrollPointsPerSecond,
+  getColumnAtPoint,
   getDropLocation,
   getRowOrigin,
   type RowLocation,
   type RowMove,
   type ScrollOffsets,
 } from './columnGeometry';
-import { LONG_PRESS_MILLISECONDS, ROW_ANIMATION, TOUCH_SLOP } from './gestureConstants';
+import {
+  LONG_PRESS_MILLISECONDS,
+  ROW_ANIMATION,
+  TOUCH_SLOP,
+  UNREACHABLE_DISTANCE,
+} from './gestureConstants';
 
 /** Exists from the lift until the release. */
 export interface DragPointer {
@@ -65,16 +71,21 @@ export function createColumnDragController(options: ColumnDragOptions): ColumnDr
   function handleFrame({ timeSincePreviousFrame }: FrameInfo): void {
     'worklet';
     const dragPointer = pointer.get();
-    if (dragPointer === null || timeSincePreviousFrame === null) return;
+    if (dragPointer === null || getColumnAtPoint(geometry, dragPointer.current) !== 'todo') return;
     const { start, current } = dragPointer;
-    const speed = getAutoscrollPointsPerSecond(geometry, current);
     // Lifting a row that is near an edge does not scroll until the pointer moves.
-    if (speed === 0 || Math.hypot(current.x - start.x, current.y - start.y) < TOUCH_SLOP) return;
+    if (Math.hypot(current.x - start.x, current.y - start.y) < TOUCH_SLOP) return;
 
     const rowCount = geometry.rowCounts.todo + (move.get()?.source.status === 'done' ? 1 : 0);
-    const maxOffset = Math.max(0, rowCount * geometry.rowHeight - geometry.listHeight);
     const { todo, done } = scrollOffsets.get();
-    const offset = Math.min(Math.max(todo + (speed * timeSincePreviousFrame) / 1000, 0), maxOffset);
+    const offset = getAutoscrollOffset({
+      y: current.y - geometry.listTop,
+      listHeight: geometry.listHeight,
+      contentHeight: rowCount * geometry.rowHeight,
+      offset: todo,
+      frameMilliseconds: timeSincePreviousFrame ?? 0,
+    });
+    if (offset === todo) return;
     scrollOffsets.set({ todo: offset, done });
     scrollTodoList(offset);
     updateTarget(current);
@@ -85,6 +96,8 @@ export function createColumnDragController(options: ColumnDragOptions): ColumnDr
     .enabled(isEnabled)
     .maxPointers(1)
     .activateAfterLongPress(LONG_PRESS_MILLISECONDS)
+    // By default, a movement of exactly the touch slop starts the pan without a long press.
+    .minDistance(UNREACHABLE_DISTANCE)
     .onStart(({ x, y }) => {
       const source = findRowAtPoint(geometry, scrollOffsets.get(), { x, y });
       if (source === null || move.get() !== null) return;

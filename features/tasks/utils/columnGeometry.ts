@@ -4,8 +4,6 @@ import type { Point } from '@/shared/utils/geometry';
 // Points are relative to the view that holds both columns. Every function runs on the UI thread.
 
 export const COLUMN_GAP = 24;
-const AUTOSCROLL_EDGE_HEIGHT = 56;
-const MAX_AUTOSCROLL_POINTS_PER_SECOND = 1200;
 
 export interface ColumnGeometry {
   columnWidth: number;
@@ -28,7 +26,7 @@ export interface RowMove {
   target: RowLocation;
 }
 
-function getColumnAtPoint(geometry: ColumnGeometry, point: Point): TaskStatus {
+export function getColumnAtPoint(geometry: ColumnGeometry, point: Point): TaskStatus {
   'worklet';
   return point.x < geometry.columnWidth + COLUMN_GAP / 2 ? 'todo' : 'done';
 }
@@ -74,17 +72,6 @@ export function getDropLocation(
   const maxIndex = geometry.rowCounts.todo - (source.status === 'todo' ? 1 : 0);
   const index = Math.round((rowY - geometry.listTop + scrollOffsets.todo) / geometry.rowHeight);
   return { status: 'todo', index: Math.min(Math.max(index, 0), maxIndex) };
-}
-
-/** Returns the speed at which To-Do scrolls for a pointer at `pointer`; negative is upward. */
-export function getAutoscrollPointsPerSecond(geometry: ColumnGeometry, pointer: Point): number {
-  'worklet';
-  if (getColumnAtPoint(geometry, pointer) !== 'todo') return 0;
-  const y = pointer.y - geometry.listTop;
-  const topDepth = Math.max(0, AUTOSCROLL_EDGE_HEIGHT - y);
-  const bottomDepth = Math.max(0, y - (geometry.listHeight - AUTOSCROLL_EDGE_HEIGHT));
-  const fraction = Math.min(Math.max((bottomDepth - topDepth) / AUTOSCROLL_EDGE_HEIGHT, -1), 1);
-  return fraction * Math.abs(fraction) * MAX_AUTOSCROLL_POINTS_PER_SECOND;
 }
 
 /** Returns the index at which the To-Do row at `index` is drawn while `move` is previewed. */

@@ -1,7 +1,6 @@
 import {
   type ColumnGeometry,
   findRowAtPoint,
-  getAutoscrollPointsPerSecond,
   getPreviewIndex,
   type RowLocation,
 } from '@/features/tasks/utils/columnGeometry';
@@ -27,16 +26,6 @@ test.each([
   [{ x: 700, y: 170 }, null],
 ])('with To-Do scrolled by ten rows, %j is on row %j', (point, expectedRow) => {
   expect(findRowAtPoint(geometry, { todo: 600, done: 0 }, point)).toEqual(expectedRow);
-});
-
-test.each([
-  [{ x: 100, y: 0 }, -1200],
-  [{ x: 100, y: 68 }, -300],
-  [{ x: 100, y: 300 }, 0],
-  [{ x: 100, y: 640 }, 1200],
-  [{ x: 700, y: 640 }, 0],
-])('a pointer at %j scrolls To-Do at %i points per second', (pointer, expectedSpeed) => {
-  expect(getAutoscrollPointsPerSecond(geometry, pointer)).toBe(expectedSpeed);
 });
 
 test.each<[RowLocation, RowLocation, number[]]>([
