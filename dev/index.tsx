@@ -12,7 +12,7 @@ async function loadServices(): Promise<Services> {
     const { setUpPreview } = await import('./preview/setUpPreview');
     return setUpPreview();
   }
-  const { createDeviceServices } = await import('@/shared/services/device/deviceServices');
+  const { createDeviceServices } = await import('./deviceServices');
   return createDeviceServices();
 }
 
