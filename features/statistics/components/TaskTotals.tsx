@@ -25,7 +25,7 @@ export function TaskTotals({ totals }: { totals: TaskTotal[] }): ReactNode {
         {totals.length === 0 && (
           <EmptyState
             icon={Timer}
-            title="No focus time in this week"
+            title="No focus time this week"
             hint="Time appears here when a timer ends. To start one, type :25 and a task."
           />
         )}

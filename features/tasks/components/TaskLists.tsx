@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactNode, useEffect, useMemo, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '@/shared/components/EmptyState';
@@ -10,8 +10,8 @@ import { useRootSelector } from '@/shared/store/storeHooks';
 import { ColumnTaskLists } from './ColumnTaskLists';
 import { StackedTaskLists } from './StackedTaskLists';
 import { TaskListContext } from './TaskListContext';
+import { useTaskSearch } from '../hooks/useTaskSearch';
 import { getHistoryTasks, getTodoTasks } from '../store/taskSelectors';
-import { prepareSearch, searchTasks } from '../utils/taskSearch';
 
 /** To-Do and History in the layout that fits the window. `searchQuery` is null outside a search. */
 export function TaskLists({ searchQuery }: { searchQuery: string | null }): ReactNode {
@@ -19,19 +19,12 @@ export function TaskLists({ searchQuery }: { searchQuery: string | null }): Reac
   const today = useToday();
   // It is kept here so that it survives a rotation through the two-column layout.
   const [isHistoryCollapsed, setIsHistoryCollapsed] = useState(false);
-  const allTodoTasks = useRootSelector(getTodoTasks);
-  const allHistoryTasks = useRootSelector(getHistoryTasks);
-
-  const isSearchOpen = searchQuery !== null;
-  useEffect(() => {
-    if (isSearchOpen) [allTodoTasks, allHistoryTasks].forEach(prepareSearch);
-  }, [isSearchOpen, allTodoTasks, allHistoryTasks]);
+  const todoTasks = useTaskSearch(useRootSelector(getTodoTasks), searchQuery);
+  const historyTasks = useTaskSearch(useRootSelector(getHistoryTasks), searchQuery);
 
   const query = searchQuery?.trim() ?? '';
   const isFiltered = query !== '';
   const contextValue = useMemo(() => ({ today, isFiltered }), [today, isFiltered]);
-  const todoTasks = searchTasks(allTodoTasks, query);
-  const historyTasks = searchTasks(allHistoryTasks, query);
 
   return (
     <View style={styles.container}>

@@ -1,6 +1,8 @@
 import type { Task } from '@/shared/model/task';
 import { memoizeByIdentity } from '@/shared/utils/memoizeByIdentity';
 
+export const SEARCH_BATCH_SIZE = 2000;
+
 /** Letters that Unicode does not decompose, and the punctuation that keyboards substitute. */
 const CHARACTER_REPLACEMENTS: Record<string, string> = {
   ß: 'ss',
@@ -41,9 +43,9 @@ const getSearchText = memoizeByIdentity((task: Task) =>
 
 const getSearchTexts = memoizeByIdentity((tasks: Task[]) => tasks.map(getSearchText));
 
-/** Normalizes the text of `tasks` ahead of time, so that the first keystroke does not have to. */
-export function prepareSearch(tasks: Task[]): void {
-  getSearchTexts(tasks);
+/** Normalizes one batch of `tasks` ahead of time, so that a keystroke does not have to. */
+export function prepareSearchBatch(tasks: Task[], startIndex: number): void {
+  tasks.slice(startIndex, startIndex + SEARCH_BATCH_SIZE).forEach(getSearchText);
 }
 
 /** Returns the tasks whose title or note contains every word of `query`, in any order. */

@@ -15,12 +15,12 @@ export function useToastPlacement(): void {
   const { toastQueue } = useRuntime();
   const { isCompactHeight } = useWindowLayout();
   const hasSession = useRootSelector((state) => state.currentSessionId !== null);
-  const isTimerOpen = usePathname() === '/timer';
+  const pathname = usePathname();
   const bottomInset = Math.max(useSafeAreaInsets().bottom, SPACING.lg);
 
   let offset = 0;
-  if (isTimerOpen && !isCompactHeight) offset = bottomInset + TIMER_CONTROLS_HEIGHT;
-  if (!isTimerOpen && hasSession) offset = bottomInset + TIMER_BAR_HEIGHT;
+  if (pathname === '/timer' && !isCompactHeight) offset = bottomInset + TIMER_CONTROLS_HEIGHT;
+  if (pathname === '/' && hasSession) offset = bottomInset + TIMER_BAR_HEIGHT;
 
   useEffect(() => toastQueue.setBottomOffset(offset), [offset, toastQueue]);
 }

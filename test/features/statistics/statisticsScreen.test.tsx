@@ -97,5 +97,5 @@ test('says how to start when there is no focus time', async () => {
 
   await pressButton('Statistics');
 
-  expect(screen.getByText('No focus time in this week')).toBeOnTheScreen();
+  expect(screen.getByText('No focus time this week')).toBeOnTheScreen();
 });
