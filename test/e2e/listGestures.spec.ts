@@ -59,6 +59,8 @@ async function scrollToRow(page: Page, title: string) {
     await expect(getRow(page, title)).toBeInViewport({ ratio: 1, timeout: 200 });
   }).toPass({ intervals: [0] });
   await getRow(page, title).hover();
+  // react-native-web sends a last scroll event after 100 ms, and each one blurs a focused field.
+  await page.evaluate(() => new Promise((resolve) => setTimeout(resolve, 300)));
 }
 
 for (const [layout, viewport] of Object.entries({

@@ -49,6 +49,8 @@ test('a double click on a checkbox completes one task', async ({ page }) => {
   await openApp(page);
   await submitQuickAdd(page, 'first');
   await submitQuickAdd(page, 'second');
+  // The page's clock is paused so that a slow machine cannot separate the two clicks.
+  await page.clock.pauseAt(Date.now() + 60_000);
 
   await page.getByLabel('Mark second done').dblclick();
 
