@@ -1,3 +1,5 @@
+import { getAutoscrollOffset } from '@/features/tasks/utils/autoscroll';
+import { getPreviewIndex } from '@/features/tasks/utils/columnGeometry';
 import { launchApp, setWindowSize, TABLET_LANDSCAPE } from '@/test/support/app';
 import { getGestureCallbacks } from '@/test/support/gestureCallbacks';
 import { submitQuickAdd } from '@/test/support/userActions';
@@ -39,5 +41,12 @@ test.each(['swipe-tea', 'column-drag', 'stroke'])(
 
     expect(callbacks.filter(([, callback]) => isWorklet(callback)).length).toBeGreaterThan(1);
     expect(callbacks.flatMap(([name, callback]) => findPlainFunctions(name, callback))).toEqual([]);
+  },
+);
+
+test.each(Object.entries({ getAutoscrollOffset, getPreviewIndex }))(
+  '%s, which animation callbacks call, is a worklet',
+  (name, callback) => {
+    expect(findPlainFunctions(name, callback)).toEqual([]);
   },
 );

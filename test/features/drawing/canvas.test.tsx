@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
 import { processColor } from 'react-native';
-import { PointerType } from 'react-native-gesture-handler';
+import { type GestureTouchEvent, PointerType } from 'react-native-gesture-handler';
 
 import {
   advanceTime,
@@ -9,9 +10,11 @@ import {
   PHONE_PORTRAIT,
   readSavedState,
   relaunchApp,
+  runAndSettle,
   setWindowSize,
 } from '@/test/support/app';
 import { drawLine, getStrokePaths, sendTouch } from '@/test/support/drawingGestures';
+import { getGestureCallbacks } from '@/test/support/gestureCallbacks';
 import {
   pressButton,
   pressElement,
@@ -84,6 +87,26 @@ describe('a stroke', () => {
     await sendTouch('Cancelled', [x, 200]);
 
     expect(getStrokePaths()).toHaveLength(strokeCount);
+  });
+
+  test('continues as a new one, without a gap, after 2,000 samples', async () => {
+    await sendTouch('Down', [100, 200]);
+    const handleMove = getGestureCallbacks('stroke').onTouchesMove as (
+      event: Partial<GestureTouchEvent>,
+    ) => void;
+
+    await runAndSettle(() => {
+      for (const index of range(1, 2000)) {
+        const x = 100 + (index % 2);
+        handleMove({ changedTouches: [{ id: 0, x, y: 200, absoluteX: x, absoluteY: 200 }] });
+      }
+    });
+    await sendTouch('Up', [300, 200]);
+
+    expect(getStrokePaths()).toEqual([
+      expect.stringMatching(/L101 200$/),
+      'M101 200l0.01 0L300 200',
+    ]);
   });
 
   test('completes through 00:00 while the banner stays', async () => {

@@ -28,13 +28,13 @@ function tracePath(path: string) {
       y: y!,
     }));
     const start = polyline.at(-1)!;
-    const interpolate = (t: number, axis: 'x' | 'y') =>
+    const getCurveCoordinate = (t: number, axis: 'x' | 'y') =>
       (1 - t) ** 2 * start[axis] + 2 * t * (1 - t) * control![axis] + t ** 2 * end![axis];
     polyline.push(
       ...(end
         ? range(1, 17).map((step) => ({
-            x: interpolate(step / 16, 'x'),
-            y: interpolate(step / 16, 'y'),
+            x: getCurveCoordinate(step / 16, 'x'),
+            y: getCurveCoordinate(step / 16, 'y'),
           }))
         : [control!]),
     );

@@ -1,11 +1,13 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 
-import { advanceTime, launchApp, readSavedState } from '@/test/support/app';
+import { advanceTime, launchApp, readSavedState, runAndSettle } from '@/test/support/app';
 import { getCountdown, getDialogTitles, getTitles, getToastMessage } from '@/test/support/queries';
 import { buildDoneTask, buildTask, buildTodoTasks } from '@/test/support/stateFactories';
 import {
   cancelDialog,
   confirmDialog,
+  fireFieldEvent,
   pressButton,
   submitQuickAdd,
   typeText,
@@ -40,6 +42,16 @@ describe('the field on Home', () => {
     await submitQuickAdd('buy milk');
 
     expect(getField().props).toMatchObject({ value: '', submitBehavior: 'submit' });
+  });
+
+  test('gives up focus on Android when the back button hides the keyboard', async () => {
+    await launchApp();
+    await fireFieldEvent('New task', 'focus');
+    const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+
+    await runAndSettle(() => DeviceEventEmitter.emit('keyboardDidHide'));
+
+    expect(dismissSpy).toHaveBeenCalledTimes(Platform.OS === 'android' ? 1 : 0);
   });
 
   test('rejects an empty title silently', async () => {

@@ -7,6 +7,7 @@ import {
   device,
   launchApp,
   readSavedState,
+  setAppStatus,
   setWindowSize,
   TABLET_LANDSCAPE,
 } from '@/test/support/app';
@@ -34,6 +35,8 @@ const tasks = [...todoTasks, ...historyTasks];
 const describeLists = () => `${getTitles('todo').join('')}/${getTitles('done').join('')}`;
 
 describe('in the stacked layout', () => {
+  const getDragValues = () => screen.UNSAFE_getByType(StackedDragOverlay).props.dragValues;
+
   test.each([
     ['A', 2, 'BCA/XY'],
     ['A', 3, 'BC/AXY'],
@@ -85,12 +88,22 @@ describe('in the stacked layout', () => {
     await launchApp({ tasks });
     await liftStackedRow('A');
 
-    screen
-      .UNSAFE_getByType(StackedDragOverlay)
-      .props.dragValues.panGestureState.set(State.CANCELLED);
+    getDragValues().panGestureState.set(State.CANCELLED);
     await dropStackedRow('A', 4);
 
     expect((await readSavedState()).tasks).toEqual(tasks);
+  });
+
+  test('a lifted row is put down when the app stops being active', async () => {
+    await launchApp({ tasks });
+    await liftStackedRow('A');
+    getDragValues().isTouchActiveNative.set(true);
+    await advanceTime({ milliseconds: 50 });
+
+    await setAppStatus('inactive');
+    await advanceTime({ milliseconds: 50 });
+
+    expect(screen.queryByTestId('dragged-row', { includeHiddenElements: true })).toBeNull();
   });
 
   test('the lift and the drop each have a haptic', async () => {

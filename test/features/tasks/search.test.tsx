@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
-import { device, launchApp, setWindowSize, TABLET_LANDSCAPE } from '@/test/support/app';
+import {
+  device,
+  launchApp,
+  runAndSettle,
+  setWindowSize,
+  TABLET_LANDSCAPE,
+} from '@/test/support/app';
 import { liftStackedRow } from '@/test/support/listGestures';
 import { getTaskButton, getTitles } from '@/test/support/queries';
 import { buildDoneTask, buildTask } from '@/test/support/stateFactories';
@@ -50,6 +57,14 @@ test('shows every task again when it is closed', async () => {
   await pressButton('Close search');
 
   expect(getTitles('todo')).toHaveLength(3);
+});
+
+test('is closed by the back button, which only Android has', async () => {
+  await searchFor('milk');
+
+  await runAndSettle(() => DeviceEventEmitter.emit('hardwareBackPress'));
+
+  expect(getTitles('todo')).toHaveLength(Platform.OS === 'android' ? 3 : 1);
 });
 
 test('keeps the text of the quick-add field', async () => {
